@@ -1,0 +1,21 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'module-resolver',
+      {
+        cwd: __dirname,
+        alias: {
+          '@domain': './src/domain',
+          '@data': './src/data',
+          '@native': './src/native',
+          '@ui': './src/ui',
+          '@dev': './dev',
+          '@test': './test',
+        },
+      },
+    ],
+  ],
+};
