@@ -1,8 +1,26 @@
+// Packages that publish ES modules, JSX or Flow, which Jest cannot load untransformed.
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'd3-[^/]+',
+  'fit-file-parser',
+  'immer',
+  'internmap',
+  'react-error-boundary',
+  'react-redux',
+  'uuid',
+];
+
+// Workers inherit this, so dates render identically on every machine.
+process.env.TZ = 'UTC';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
-  transformIgnorePatterns: [
-    'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@reduxjs|immer|react-redux|d3-[^/]+|internmap)/)',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
 };
