@@ -1,0 +1,77 @@
+import { MAX_INTERPOLATION_GAP_SEC } from '../thresholds';
+import type { VelocitySample } from './velocity';
+
+export const TICKS_PER_SEC = 10;
+
+/** Velocity at 10 Hz. Index `tick` is at elapsed time `startSec + tick / TICKS_PER_SEC`. */
+export interface VelocityCurve {
+  startSec: number;
+  samples: readonly VelocitySample[];
+  eastMs: number[];
+  northMs: number[];
+  speedMs: number[];
+}
+
+/** Splits ascending samples wherever two are more than `maxGapSec` apart. */
+export function splitAtGaps<Sample extends { t: number }>(
+  samples: readonly Sample[],
+  maxGapSec: number,
+): Sample[][] {
+  const runs: Sample[][] = [];
+  let start = 0;
+  for (let end = 1; end <= samples.length; end++) {
+    if (end === samples.length || samples[end].t - samples[end - 1].t > maxGapSec) {
+      runs.push(samples.slice(start, end));
+      start = end;
+    }
+  }
+  return runs;
+}
+
+/** Returns one curve for each run of samples without a gap. */
+export function interpolateVelocities(samples: readonly VelocitySample[]): VelocityCurve[] {
+  return splitAtGaps(samples, MAX_INTERPOLATION_GAP_SEC).map(run => {
+    const times = run.map(sample => sample.t);
+    const eastMs = interpolateCatmullRom(
+      times,
+      run.map(sample => sample.eastMs),
+    );
+    const northMs = interpolateCatmullRom(
+      times,
+      run.map(sample => sample.northMs),
+    );
+    const speedMs = eastMs.map((east, tick) =>
+      Math.sqrt(east * east + northMs[tick] * northMs[tick]),
+    );
+    return { startSec: times[0], samples: run, eastMs, northMs, speedMs };
+  });
+}
+
+export function getTickTime(curve: VelocityCurve, tick: number): number {
+  return curve.startSec + tick / TICKS_PER_SEC;
+}
+
+/** Cubic Hermite spline whose tangents are central differences, one-sided at both ends. */
+function interpolateCatmullRom(times: readonly number[], values: readonly number[]): number[] {
+  const lastIndex = values.length - 1;
+  const result: number[] = [];
+  for (let index = 0; index < lastIndex; index++) {
+    const before = Math.max(index - 1, 0);
+    const after = Math.min(index + 2, lastIndex);
+    const spanSec = times[index + 1] - times[index];
+    const start = values[index];
+    const end = values[index + 1];
+    const startTangent = ((end - values[before]) / (times[index + 1] - times[before])) * spanSec;
+    const endTangent = ((values[after] - start) / (times[after] - times[index])) * spanSec;
+    const quadratic = 3 * (end - start) - 2 * startTangent - endTangent;
+    const cubic = 2 * (start - end) + startTangent + endTangent;
+
+    const tickCount = spanSec * TICKS_PER_SEC;
+    for (let tick = 0; tick < tickCount; tick++) {
+      const fraction = tick / tickCount;
+      result.push(start + fraction * (startTangent + fraction * (quadratic + fraction * cubic)));
+    }
+  }
+  result.push(values[lastIndex]);
+  return result;
+}
