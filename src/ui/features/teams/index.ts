@@ -1,0 +1,2 @@
+export { SignInPrompt } from './components/SignInPrompt';
+export { TeamScreen } from './screens/TeamScreen';
