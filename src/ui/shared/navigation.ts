@@ -11,7 +11,9 @@ export type TabParams = {
 export type TeamSubTab = 'feed' | 'schedule' | 'members' | 'scoreboards';
 
 export type RootStackParams = {
-  Onboarding: undefined;
+  OnboardingProfile: undefined;
+  OnboardingPermissions: undefined;
+  OnboardingWatch: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   WatchSetup: undefined;
 

@@ -27,3 +27,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
 export * from './choice';
+export * from './VisibilitySheet';
