@@ -77,3 +77,7 @@ export const recordingSchema = z
       .max(MAX_SAMPLE_COUNT),
   })
   .meta({ title: 'Mezzala recording, format version 1' });
+
+export function createRecordingJsonSchema(): object {
+  return z.toJSONSchema(recordingSchema, { target: 'draft-7', io: 'input' });
+}
