@@ -11,23 +11,34 @@ export function roundHalfUp(value: number, scale = 1): number {
   return Math.floor(value * scale + 0.5 + EPSILON) / scale;
 }
 
+/** Converts to km/h at the displayed precision of 0.1. */
+export function toKmh(speedMs: number): number {
+  return roundHalfUp(speedMs * KMH_PER_MS, 10);
+}
+
 export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** Returns the upper median of a non-empty list. */
 export function getMedian(values: readonly number[]): number {
-  return getQuantile(sortNumbers(values), 0.5);
+  return sortNumbers(values)[Math.floor(values.length / 2)];
 }
 
-export function sortNumbers(values: readonly number[]): Float64Array {
+/** Returns the extent of a non-empty list without `tailFraction` of the values at each end. */
+export function getQuantileRange(
+  values: readonly number[],
+  tailFraction: number,
+): { middle: number; size: number } {
+  const sorted = sortNumbers(values);
+  const tailCount = Math.floor(tailFraction * sorted.length);
+  const low = sorted[tailCount];
+  const high = sorted[sorted.length - 1 - tailCount];
+  return { middle: (low + high) / 2, size: high - low };
+}
+
+function sortNumbers(values: readonly number[]): Float64Array {
   return new Float64Array(values).sort();
-}
-
-/** Returns the element at `fraction` (0 to 1) of a non-empty ascending list. */
-export function getQuantile(sortedValues: Float64Array, fraction: number): number {
-  const index = Math.floor(fraction * sortedValues.length);
-  return sortedValues[Math.min(index, sortedValues.length - 1)];
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {

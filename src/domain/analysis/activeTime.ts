@@ -1,5 +1,7 @@
 import type { Interval, Recording, Trim } from '../types';
 
+const MAX_SAMPLE_WEIGHT_SEC = 10;
+
 export interface ActiveInterval extends Interval {
   /** Active seconds before `startSec`. */
   activeStartSec: number;
@@ -83,4 +85,30 @@ export function sortSamples<Sample extends { t: number }>(
     .map((_, index) => index)
     .sort((first, second) => samples[first].t - samples[second].t || first - second)
     .map(index => samples[index]);
+}
+
+/** Splits ascending samples wherever two are more than `maxGapSec` apart. */
+export function splitAtGaps<Sample extends { t: number }>(
+  samples: readonly Sample[],
+  maxGapSec: number,
+): Sample[][] {
+  const runs: Sample[][] = [];
+  let start = 0;
+  for (let end = 1; end <= samples.length; end++) {
+    if (end === samples.length || samples[end].t - samples[end - 1].t > maxGapSec) {
+      runs.push(samples.slice(start, end));
+      start = end;
+    }
+  }
+  return runs;
+}
+
+/** Returns the time to the next sample, or to `endSec` for the last one, capped at 10 s. */
+export function getSampleWeightSec(
+  samples: readonly { t: number }[],
+  index: number,
+  endSec: number,
+): number {
+  const nextT = index + 1 < samples.length ? samples[index + 1].t : endSec;
+  return Math.min(nextT - samples[index].t, MAX_SAMPLE_WEIGHT_SEC);
 }

@@ -1,6 +1,6 @@
 import type { GpsMetric } from '../comparison';
 import { calculateIndoorScore, calculateOutdoorScore } from '../energyScore';
-import { KMH_PER_MS, roundHalfUp, sumBy } from '../math';
+import { roundHalfUp, sumBy, toKmh } from '../math';
 import { ALGORITHM_VERSION } from '../thresholds';
 import type { Gender, MatchFigures, MinuteStat, Recording, Trim } from '../types';
 import {
@@ -93,7 +93,7 @@ function sumMovement(
       sumBy(minuteStats, row => row.distanceM),
       DISTANCE_SCALE,
     ),
-    topSpeedKmh: roundHalfUp(topSpeedMs * KMH_PER_MS, 10),
+    topSpeedKmh: toKmh(topSpeedMs),
     hsrCount: sumBy(segments, segment => segment.highSpeedRuns.length),
     hsrDistanceM: roundHalfUp(
       sumBy(minuteStats, row => row.hsrM),

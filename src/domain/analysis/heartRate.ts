@@ -1,12 +1,9 @@
 import { roundHalfUp } from '../math';
 import type { HrSample, Interval, Recording } from '../types';
-import { groupSamples } from './activeTime';
+import { getSampleWeightSec, groupSamples } from './activeTime';
 
 const MIN_BPM = 30;
 const MAX_BPM = 230;
-
-/** The longest time that one sample represents. */
-export const MAX_SAMPLE_WEIGHT_SEC = 10;
 
 export interface WeightedHrSample extends HrSample {
   weightSec: number;
@@ -26,11 +23,11 @@ export function weightHrSamples(
     ? recording.hrSamples.filter(({ bpm }) => bpm >= MIN_BPM && bpm <= MAX_BPM)
     : [];
   return groupSamples(validSamples, intervals).map((samples, intervalIndex) =>
-    samples.map(({ t, bpm }, index) => {
-      const nextT =
-        index + 1 < samples.length ? samples[index + 1].t : intervals[intervalIndex].endSec;
-      return { t, bpm, weightSec: Math.min(nextT - t, MAX_SAMPLE_WEIGHT_SEC) };
-    }),
+    samples.map(({ t, bpm }, index) => ({
+      t,
+      bpm,
+      weightSec: getSampleWeightSec(samples, index, intervals[intervalIndex].endSec),
+    })),
   );
 }
 

@@ -1,4 +1,5 @@
 import { MAX_INTERPOLATION_GAP_SEC } from '../thresholds';
+import { splitAtGaps } from './activeTime';
 import type { VelocitySample } from './velocity';
 
 export const TICKS_PER_SEC = 10;
@@ -10,22 +11,6 @@ export interface VelocityCurve {
   eastMs: number[];
   northMs: number[];
   speedMs: number[];
-}
-
-/** Splits ascending samples wherever two are more than `maxGapSec` apart. */
-export function splitAtGaps<Sample extends { t: number }>(
-  samples: readonly Sample[],
-  maxGapSec: number,
-): Sample[][] {
-  const runs: Sample[][] = [];
-  let start = 0;
-  for (let end = 1; end <= samples.length; end++) {
-    if (end === samples.length || samples[end].t - samples[end - 1].t > maxGapSec) {
-      runs.push(samples.slice(start, end));
-      start = end;
-    }
-  }
-  return runs;
 }
 
 /** Returns one curve for each run of samples without a gap. */
