@@ -6,8 +6,9 @@ import type { InputFile } from '@data/gateways/files';
 import { createAdSlotStandIn } from '@dev/standIns/adSlot';
 import { createDatabaseStandIn } from '@dev/standIns/database';
 import { createFilesStandIn } from '@dev/standIns/files';
-import { createIdentityStandIn, createTokenIssuer } from '@dev/standIns/identity';
+import { createIdentityStandIn } from '@dev/standIns/identity';
 import { createNetworkStandIn, UNREACHABLE_BACKEND, type Backend } from '@dev/standIns/network';
+import { createEmitter } from '@dev/standIns/observable';
 import { createPermissionsStandIn } from '@dev/standIns/permissions';
 import { createShareStandIn } from '@dev/standIns/share';
 import {
@@ -41,6 +42,7 @@ const sqlJs = initSqlJs();
 export function createTestGateways(options: TestGatewayOptions = {}) {
   const switches = createSwitches(options.switches);
   const network = createNetworkStandIn(options.backend ?? UNREACHABLE_BACKEND, switches);
+  const foregroundChanges = createEmitter<boolean>();
   const keyValueStore = createMemoryStore();
   /** The next call of `pickFiles` takes these. An empty array simulates a cancelled picker. */
   const filesToPick: InputFile[] = [];
@@ -54,9 +56,11 @@ export function createTestGateways(options: TestGatewayOptions = {}) {
       buildNumber: '1',
       getTimeZone: () => options.timeZone ?? 'UTC',
       createUuid: (): string => randomUUID(),
+      onForegroundChange: foregroundChanges.subscribe,
+      setForeground: foregroundChanges.emit,
     },
     files: { ...createFilesStandIn(async () => filesToPick.splice(0)), filesToPick },
-    identity: createIdentityStandIn(createTokenIssuer(network), 'player@example.com'),
+    identity: createIdentityStandIn(network, 'player@example.com'),
     keyValueStorage: {
       ...createKeyValueStandIn(keyValueStore, switches),
       items: keyValueStore.items,

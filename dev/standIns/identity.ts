@@ -1,5 +1,6 @@
-import type { IdentityGateway, IdentityProvider } from '@data/gateways/identity';
+import type { IdentityGateway, IdentityToken } from '@data/gateways/identity';
 
+import { requestJson } from '../devRoutes';
 import type { Backend } from './network';
 
 export interface IdentityStandIn extends IdentityGateway {
@@ -7,29 +8,8 @@ export interface IdentityStandIn extends IdentityGateway {
   email: string | null;
 }
 
-export type IssueToken = (request: {
-  provider: IdentityProvider;
-  email: string;
-  nonce: string;
-}) => Promise<string>;
-
 /** Obtains identity tokens from the local provider of `backend`. */
-export function createTokenIssuer(backend: Backend): IssueToken {
-  return async request => {
-    const response = await backend.fetch(`${backend.apiUrl}/dev/identity-token`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(request),
-    });
-    if (!response.ok) {
-      throw new Error(`POST /dev/identity-token returned status ${response.status}`);
-    }
-    const { idToken } = (await response.json()) as { idToken: string };
-    return idToken;
-  };
-}
-
-export function createIdentityStandIn(issueToken: IssueToken, email: string): IdentityStandIn {
+export function createIdentityStandIn(backend: Backend, email: string): IdentityStandIn {
   const identity: IdentityStandIn = {
     email,
     providers: ['apple', 'google'],
@@ -38,7 +18,9 @@ export function createIdentityStandIn(issueToken: IssueToken, email: string): Id
         return null;
       }
       const nonce = crypto.randomUUID();
-      return { idToken: await issueToken({ provider, email: identity.email, nonce }), nonce };
+      const request = { provider, email: identity.email, nonce };
+      const { idToken } = await requestJson<IdentityToken>(backend, '/dev/identity-token', request);
+      return { idToken, nonce };
     },
   };
   return identity;

@@ -21,6 +21,8 @@ export interface DeviceGateway {
   getTimeZone(): string;
   /** A random version 4 UUID in lower case. */
   createUuid(): string;
+  /** Calls `listener` when the app enters or leaves the foreground. */
+  onForegroundChange(listener: (isForeground: boolean) => void): () => void;
 }
 
 /** Everything that the app needs from its platform. An entry point hands it to the root component. */
