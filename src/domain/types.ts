@@ -64,7 +64,7 @@ export interface Trim extends Interval {
   breaks: Interval[];
 }
 
-/** Pitch placement in metres from the recording's first track point, so it holds no coordinate. */
+/** Pitch placement in metres from the recording's origin (`getOrigin`), so it holds no coordinate. */
 export interface PitchAdjustment {
   eastM: number;
   northM: number;
