@@ -1,0 +1,9 @@
+import type { AppContext } from '../context';
+import { invalidateMatches } from '../localApi';
+
+/** Call after committing a change that the player or the watch made. */
+export function notifyMatchesChanged(context: AppContext): void {
+  invalidateMatches(context);
+  void context.workers.thumbnails.requestRun();
+  void context.workers.sync.requestRun();
+}
