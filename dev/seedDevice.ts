@@ -1,7 +1,13 @@
-import { migrateDatabase } from '@data/database/migrateDatabase';
+import type { SignInResult } from '@data/api/generated';
 import type { Gateways } from '@data/gateways';
-import { loadPreferences, saveProfile, updateSettings } from '@data/preferences/preferences';
-import type { ProfileFields, Settings } from '@data/preferences/preferencesSlice';
+import { saveProfile, updateSettings } from '@data/preferences/preferences';
+import {
+  selectProfile,
+  type ProfileFields,
+  type Settings,
+} from '@data/preferences/preferencesSlice';
+import { startSession } from '@data/session/session';
+import { loadStoredState } from '@data/start';
 import { createAppStore, getAppContext } from '@data/store';
 
 export const DEMO_PROFILE: ProfileFields = { displayName: 'Alex Moreno', gender: 'male' };
@@ -9,13 +15,19 @@ export const DEMO_PROFILE: ProfileFields = { displayName: 'Alex Moreno', gender:
 export interface DeviceSeed {
   profile: ProfileFields;
   settings?: Partial<Settings>;
+  session?: SignInResult;
 }
 
-/** Stores what onboarding would, through the app's own services. The app reads it when it starts. */
+/** Stores what onboarding and sign-in would, through the app's own services, while it is stopped. */
 export async function seedDevice(gateways: Gateways, seed: DeviceSeed): Promise<void> {
   const context = getAppContext(createAppStore(gateways));
-  await migrateDatabase(gateways.database);
-  await loadPreferences(context);
-  await saveProfile(context, seed.profile);
+  await loadStoredState(context);
+  if (seed.session) {
+    await startSession(context, seed.session);
+  }
+  const { displayName, gender } = selectProfile(context.getState()) ?? {};
+  if (displayName !== seed.profile.displayName || gender !== seed.profile.gender) {
+    await saveProfile(context, seed.profile);
+  }
   await updateSettings(context, { onboardingCompleted: true, ...seed.settings });
 }

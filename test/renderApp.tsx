@@ -1,6 +1,7 @@
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import type { ProfileFields, Settings } from '@data/preferences/preferencesSlice';
+import { signInByEmail } from '@dev/devRoutes';
 import { DEMO_PROFILE, seedDevice } from '@dev/seedDevice';
 import type { Recording } from '@domain/types';
 import { AppRoot } from '@ui/app/AppRoot';
@@ -17,6 +18,8 @@ export interface RenderAppOptions extends TestGatewayOptions {
   /** The onboarded profile. Null stores nothing, so new gateways start at onboarding. */
   profile?: ProfileFields | null;
   settings?: Partial<Settings>;
+  /** Signs in to `backend` with this address before the app starts. */
+  email?: string;
   /** Delivered by the watch and stored by the time that `renderApp` resolves. */
   recordings?: Recording[];
 }
@@ -24,14 +27,18 @@ export interface RenderAppOptions extends TestGatewayOptions {
 /** Mounts the whole app. Query it through `screen` of React Native Testing Library. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { gateways = createTestGateways(options), profile = DEMO_PROFILE, settings } = options;
+  let session;
   if (profile) {
-    await seedDevice(gateways, { profile, settings });
+    session = options.email
+      ? await signInByEmail(gateways.network, options.email, profile)
+      : undefined;
+    await seedDevice(gateways, { profile, settings, session });
   }
   options.recordings?.forEach(gateways.watch.deliverRecording);
 
   const { unmount } = render(<AppRoot gateways={gateways} />);
   await waitForAcknowledgement(gateways);
-  return { gateways, unmount };
+  return { gateways, session, unmount };
 }
 
 /** Delivers `recording` to a mounted app and resolves when the app has stored it. */

@@ -3,6 +3,7 @@ import { v5 as deriveUuid } from 'uuid';
 
 import type { Gender, Recording } from '@domain/types';
 
+import type { TestLogin } from '../devRoutes';
 import { generateRecording, VENUES, type RecordingOptions } from './generateRecording';
 
 type Fixture = RecordingOptions & { daysAgo: number };
@@ -59,6 +60,24 @@ export function generateSeason({ nowMs, gender }: SeasonOptions): Recording[] {
       gender,
       startedAt: kickOff.toISOString(),
       utcOffsetMin: 0 - kickOff.getTimezoneOffset(),
+    });
+  });
+}
+
+/** The recordings that `login` made of the demo team's games. They are equal on every phone. */
+export function generateTeamRecordings({ fixtures, gender }: TestLogin): Recording[] {
+  return fixtures.map(({ id, startedAt, durationMin, sport }) => {
+    const seed = parseInt(id.slice(0, 6), 16);
+    return generateRecording({
+      id,
+      seed,
+      sport,
+      gender,
+      startedAt: new Date(startedAt).toISOString(),
+      utcOffsetMin: 0 - new Date(startedAt).getTimezoneOffset(),
+      durationSec: durationMin * 60,
+      halfTimeSec: 5 * 60,
+      intensity: 0.55 + (seed % 30) / 100,
     });
   });
 }

@@ -18,8 +18,10 @@ export function createIdentityStandIn(backend: Backend, email: string): Identity
         return null;
       }
       const nonce = crypto.randomUUID();
-      const request = { provider, email: identity.email, nonce };
-      const { idToken } = await requestJson<IdentityToken>(backend, '/dev/identity-token', request);
+      const body = { provider, email: identity.email, nonce };
+      const { idToken } = await requestJson<IdentityToken>(backend, '/dev/identity-token', {
+        body,
+      });
       return { idToken, nonce };
     },
   };

@@ -1,11 +1,10 @@
 import type { NetworkGateway } from '@data/gateways/network';
+import { ABNORMAL_CLOSURE_CODE } from '@data/gateways/openWebSocket';
 
 import type { Switches } from './switches';
 
 /** The server that a device talks to: the real one or the in-memory fake. */
 export type Backend = Pick<NetworkGateway, 'apiUrl' | 'fetch' | 'openSocket'>;
-
-const ABNORMAL_CLOSURE_CODE = 1006;
 
 /** Fails as React Native does when no connection can be made. */
 export const UNREACHABLE_BACKEND: Backend = {

@@ -1,7 +1,6 @@
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { fetchMailbox } from '@dev/devRoutes';
+import { waitForSignInCode } from '@dev/devRoutes';
 import { createHttpBackend } from '@dev/httpBackend';
 
 import { API_URL } from './settings';
@@ -14,13 +13,6 @@ export function createEmail(): string {
 }
 
 /** Waits until `email` has received `codeCount` sign-in codes and returns the newest. */
-export async function readSignInCode(email: string, codeCount = 1): Promise<string> {
-  let codes: string[] = [];
-  await expect
-    .poll(async () => {
-      codes = (await fetchMailbox(backend, email)).flatMap(({ code }) => code ?? []);
-      return codes.length;
-    })
-    .toBeGreaterThanOrEqual(codeCount);
-  return codes[codes.length - 1];
+export function readSignInCode(email: string, codeCount = 1): Promise<string> {
+  return waitForSignInCode(backend, email, codeCount);
 }

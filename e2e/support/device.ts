@@ -2,11 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import type { PushMessage } from '@data/gateways/push';
 import type { ProfileFields, Settings } from '@data/preferences/preferencesSlice';
+import { signInByEmail, type TestLoginRole } from '@dev/devRoutes';
 import type { PreviewDevice } from '@dev/preview/phone/previewDevice';
 import type { DeviceSeed } from '@dev/seedDevice';
 import type { SwitchState } from '@dev/standIns/switches';
 import type { Recording } from '@domain/types';
 
+import { backend, createEmail } from './accounts';
 import { captureScreen } from './screenshots';
 
 /** Exists in the phone page, where the callbacks of `page.evaluate` run. */
@@ -43,6 +45,22 @@ export class Device {
   /** Skips onboarding and opens the Matches tab. */
   async onboard(profile = DEFAULT_PROFILE, settings?: Partial<Settings>): Promise<void> {
     await this.restartWithSeed({ profile, settings });
+  }
+
+  /** Skips onboarding and the sign-in screens. The default is a new account. */
+  async signIn(
+    options: { email?: string; profile?: ProfileFields; settings?: Partial<Settings> } = {},
+  ): Promise<{ accountId: string; email: string; token: string }> {
+    const { email = createEmail(), profile = DEFAULT_PROFILE, settings } = options;
+    const session = await signInByEmail(backend, email, profile);
+    await this.restartWithSeed({ profile, settings, session });
+    return { accountId: session.account.id, email, token: session.token };
+  }
+
+  /** Joins the demo team with its history. Every flow shares these two accounts. */
+  async signInAsTestLogin(role: TestLoginRole): Promise<void> {
+    await this.page.evaluate(value => device.signInAsTestLogin(value), role);
+    await this.waitForAcknowledgement();
   }
 
   /** Resolves when the phone has stored and acknowledged each recording. */

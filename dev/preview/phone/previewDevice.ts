@@ -1,4 +1,5 @@
-import { generateSeason } from '@dev/demo/season';
+import { generateSeason, generateTeamRecordings } from '@dev/demo/season';
+import { fetchTestLogins, type TestLoginRole } from '@dev/devRoutes';
 import { DEMO_PROFILE, seedDevice, type DeviceSeed } from '@dev/seedDevice';
 import { createObservable, type Observable } from '@dev/standIns/observable';
 
@@ -15,6 +16,8 @@ export interface PreviewDevice {
   restartWithSeed(seed: DeviceSeed): Promise<void>;
   /** Completes onboarding if there is no profile, then delivers a season from the watch. */
   loadDemoSeason(): Promise<void>;
+  /** Signs in to the demo team, then delivers that player's recordings of its games. */
+  signInAsTestLogin(role: TestLoginRole): Promise<void>;
   /** Resolves when the watch link and the switches would survive a reload. */
   flushChanges(): Promise<void>;
   /** Deletes everything that the device stores and reloads its page. */
@@ -50,6 +53,20 @@ export async function createPreviewDevice(name: string): Promise<PreviewDevice> 
     );
   }
 
+  async function signInAsTestLogin(role: TestLoginRole): Promise<void> {
+    const login = (await fetchTestLogins(gateways.network))[role];
+    const profile = { displayName: login.displayName, gender: login.gender };
+    await restartWithSeed({
+      profile,
+      settings: { defaultVisibility: 'team', sharingPromptAnswered: true },
+      session: {
+        token: login.token,
+        account: { id: login.accountId, email: login.email, profile },
+      },
+    });
+    generateTeamRecordings(login).forEach(gateways.watch.deliverRecording);
+  }
+
   async function resetDevice(): Promise<void> {
     process.updateState({ isRunning: false });
     await storage.flushChanges();
@@ -59,5 +76,14 @@ export async function createPreviewDevice(name: string): Promise<PreviewDevice> 
   }
 
   const { flushChanges } = storage;
-  return { name, gateways, process, restartWithSeed, loadDemoSeason, flushChanges, resetDevice };
+  return {
+    name,
+    gateways,
+    process,
+    restartWithSeed,
+    loadDemoSeason,
+    signInAsTestLogin,
+    flushChanges,
+    resetDevice,
+  };
 }
