@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useEraseDeviceDataMutation } from '@data/device/deviceApi';
 import { useAppSelector } from '@data/hooks';
+import { useGetBackupSummaryQuery } from '@data/session/sessionApi';
 import { selectAccountId } from '@data/session/sessionSlice';
-import { ConfirmSheet, ListRow } from '@ui/shared/components';
+import { Banner, ConfirmSheet, ListRow } from '@ui/shared/components';
 import { getErrorMessage } from '@ui/shared/errors';
 
 export function EraseDataRow(): ReactElement {
   const { t } = useTranslation('settings');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isSignedIn = useAppSelector(selectAccountId) !== null;
+  const unrecoverableCount = useGetBackupSummaryQuery().data?.unrecoverableCount ?? 0;
   const [eraseDeviceData, { isLoading, error }] = useEraseDeviceDataMutation();
   return (
     <>
@@ -29,7 +31,15 @@ export function EraseDataRow(): ReactElement {
         error={error && getErrorMessage(error)}
         onConfirm={() => void eraseDeviceData()}
         onClose={() => setIsSheetVisible(false)}
-      />
+      >
+        {unrecoverableCount > 0 && (
+          <Banner
+            icon="alert"
+            title={t('erase.loss', { count: unrecoverableCount })}
+            body={t('erase.lossAdvice')}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

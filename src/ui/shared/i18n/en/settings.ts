@@ -22,7 +22,7 @@ export const settings = {
     loss_one: '1 match exists only on this phone',
     loss_other: '{{count}} matches exist only on this phone',
     lossAdvice: 'Export your matches first if you want to keep them.',
-    confirm: 'Erase device data',
+    confirm: 'Erase everything',
   },
   about: {
     title: 'About',
