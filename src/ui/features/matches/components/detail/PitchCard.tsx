@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Period } from '@domain/report/pitchView';
+import { AppText, Card, ChipGroup, Icon, SegmentedControl, Touchable } from '@ui/shared/components';
+import { MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
+
+import type { ReadyMatchDetail } from '../../hooks/useMatchDetailModel';
+import { useMatchText } from '../../hooks/useMatchText';
+import { PITCH_ASPECT_RATIO } from '../pitch/Pitch';
+import { HeatmapView, SprintsView } from '../pitch/PitchViews';
+import { RouteView } from '../pitch/RouteView';
+import { TextLink } from '../TextLink';
+import { TrackPlaceholder } from './TrackPlaceholder';
+
+const VIEWS = ['heatmap', 'sprints', 'route'] as const;
+const PERIODS: Period[] = ['full', 'first', 'second'];
+
+function PrivacyNote(): ReactElement {
+  const t = useMatchText();
+  return (
+    <View style={styles.privacy}>
+      <Icon name="lock" size={14} color="secondary" />
+      <AppText variant="caption" color="secondary">
+        {t('pitch.onlyYou')}
+      </AppText>
+    </View>
+  );
+}
+
+interface RotationToggleProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+function RotationToggle({ isOn, onChange }: RotationToggleProps): ReactElement {
+  const t = useMatchText();
+  const note = t(isOn ? 'pitch.turned' : 'pitch.notTurned');
+  const action = t(isOn ? 'pitch.undoTurn' : 'pitch.turn');
+  return (
+    <Touchable
+      aria-label={`${note}. ${action}`}
+      onPress={() => onChange(!isOn)}
+      style={styles.line}
+    >
+      <AppText variant="caption" color="secondary" style={styles.note}>
+        {note}
+      </AppText>
+      <AppText variant="bodyStrong" color="accent">
+        {action}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function PitchCard({
+  match,
+  track,
+  effectivePitch,
+  updateMatch,
+}: Pick<ReadyMatchDetail, 'match' | 'track' | 'effectivePitch' | 'updateMatch'>): ReactElement {
+  const t = useMatchText();
+  const navigation = useNavigation();
+  const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('heatmap');
+  const [selectedPeriod, setSelectedPeriod] = useState<Period>('full');
+
+  const report = track.status === 'ready' ? track.report : null;
+  const pitch = effectivePitch ?? report?.fittedPitch ?? null;
+  const isOffPitch = report !== null && pitch === null;
+  const view = isOffPitch ? 'route' : selectedView;
+  const hasHalves = Boolean(report?.halfTime);
+  const period = hasHalves ? selectedPeriod : 'full';
+  const { sport, rotateSecondHalf } = match;
+
+  function renderView(): ReactElement {
+    if (track.status !== 'ready') {
+      return <TrackPlaceholder state={track} size={{ aspectRatio: PITCH_ASPECT_RATIO }} />;
+    }
+    if (view === 'route' || !pitch) return <RouteView report={track.report} period={period} />;
+    const props = { report: track.report, sport, pitch, period, rotateSecondHalf };
+    return view === 'heatmap' ? <HeatmapView {...props} /> : <SprintsView {...props} />;
+  }
+
+  const pitchSource = match.pitchAdjustment ? 'own' : effectivePitch ? 'venue' : 'approximate';
+  return (
+    <Card style={styles.card}>
+      <SegmentedControl
+        label={t('pitch.viewLabel')}
+        options={VIEWS.map(value => ({ value, label: t(`pitch.view.${value}`) }))}
+        value={view}
+        onChange={setSelectedView}
+        isDisabled={isOffPitch}
+      />
+      {renderView()}
+      <View style={styles.footer}>
+        <View style={styles.line}>
+          {hasHalves ? (
+            <ChipGroup
+              label={t('pitch.periodLabel')}
+              options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))}
+              value={period}
+              onChange={setSelectedPeriod}
+            />
+          ) : (
+            <AppText variant="caption" color="secondary" style={styles.note}>
+              {t(isOffPitch ? 'pitch.offPitch' : 'pitch.wholeMatch')}
+            </AppText>
+          )}
+          <PrivacyNote />
+        </View>
+        {report && view !== 'route' && hasHalves && period !== 'first' && (
+          <RotationToggle
+            isOn={rotateSecondHalf}
+            onChange={isOn => void updateMatch({ rotateSecondHalf: isOn })}
+          />
+        )}
+        {report && view !== 'route' && (
+          <View style={styles.line}>
+            <AppText variant="caption" color="secondary" style={styles.note}>
+              {t(`pitch.source.${pitchSource}`)}
+            </AppText>
+            <TextLink
+              label={t('adjust.title')}
+              onPress={() => navigation.navigate('AdjustPitch', { matchId: match.id })}
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  footer: { marginTop: -spacing.xs },
+  line: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  note: { flex: 1 },
+  privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { PersonalBestMetric } from '@data/matches/lifetimeStats';
+import type { MatchListItem } from '@data/matches/matchQueries';
+import { AppText, Icon, ScoreRing, TouchableCard } from '@ui/shared/components';
+import { createThemedStyles, spacing } from '@ui/shared/theme';
+
+import { useMatchLabels } from '../../hooks/useMatchLabels';
+import { useMatchText, type MatchText } from '../../hooks/useMatchText';
+import { formatMetric } from '../../metricFormat';
+import { SYNC_STATE_ICONS } from '../../syncStateIcons';
+import { HeatLayer } from '../pitch/HeatLayer';
+import { Pitch, PITCH_ASPECT_RATIO } from '../pitch/Pitch';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+function Thumbnail({ match }: { match: MatchListItem }): ReactElement {
+  const styles = useStyles();
+  const size = { width: useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 68 : 84 };
+  if (match.indoor) {
+    const hasHeartRate = match.avgHr !== null;
+    return (
+      <View style={[styles.thumbnail, styles.indoor, size]}>
+        <Icon
+          name={hasHeartRate ? 'heart-pulse' : 'timer-outline'}
+          size={28}
+          color={hasHeartRate ? 'danger' : 'secondary'}
+        />
+      </View>
+    );
+  }
+  return (
+    <Pitch isThumbnail sport={match.sport} style={[styles.thumbnail, size]}>
+      {match.thumbnail && <HeatLayer paths={match.thumbnail} />}
+    </Pitch>
+  );
+}
+
+function getResult(match: MatchListItem, t: MatchText): string {
+  if (match.energyScore === null) return t('common:noScore');
+  return match.indoor ? t('indoorEstimate') : formatMetric('distanceM', match.distanceM, t);
+}
+
+interface MatchRowProps {
+  match: MatchListItem;
+  bestMetrics: PersonalBestMetric[] | undefined;
+  showsSyncState: boolean;
+  onPress: (matchId: string) => void;
+}
+
+export const MatchRow = memo(function MatchRow({
+  match,
+  bestMetrics = [],
+  showsSyncState,
+  onPress,
+}: MatchRowProps): ReactElement {
+  const t = useMatchText();
+  const styles = useStyles();
+  const { heading, summary } = useMatchLabels(match);
+  const result = getResult(match, t);
+  const descriptions = [
+    heading,
+    summary,
+    result,
+    match.energyScore !== null && t('common:energyScoreValue', { score: match.energyScore }),
+    ...bestMetrics.map(metric => t('personalBestIn', { metric: t(`metric.${metric}`) })),
+    showsSyncState && t(`syncState.${match.syncState}`),
+  ];
+  return (
+    <TouchableCard
+      aria-label={descriptions.filter(Boolean).join(', ')}
+      onPress={() => onPress(match.id)}
+      style={styles.row}
+    >
+      <Thumbnail match={match} />
+      <View style={styles.texts}>
+        <AppText variant="heading" numberOfLines={2}>
+          {heading}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {summary}
+        </AppText>
+        <View style={styles.result}>
+          <AppText variant="bodyStrong">{result}</AppText>
+          {bestMetrics.length > 0 && <Icon name="trophy" size={16} color="warning" />}
+          {showsSyncState && <Icon size={16} {...SYNC_STATE_ICONS[match.syncState]} />}
+        </View>
+      </View>
+      <View aria-hidden>
+        <ScoreRing score={match.energyScore} />
+      </View>
+    </TouchableCard>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  thumbnail: { aspectRatio: PITCH_ASPECT_RATIO, borderRadius: spacing.sm },
+  indoor: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
+  texts: { flex: 1 },
+  result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+}));

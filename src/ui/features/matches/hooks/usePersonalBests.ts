@@ -1,0 +1,25 @@
+import type { PersonalBestMetric } from '@data/matches/lifetimeStats';
+import { useGetLifetimeStatsQuery } from '@data/matches/matchesApi';
+import { useMemo } from 'react';
+
+const PERSONAL_BEST_METRICS: PersonalBestMetric[] = [
+  'energyScore',
+  'distanceM',
+  'topSpeedKmh',
+  'sprintCount',
+];
+
+/** The metrics in which each match holds the best, by match id. A sole match holds none. */
+export function usePersonalBests(): Map<string, PersonalBestMetric[]> {
+  const { data } = useGetLifetimeStatsQuery();
+  return useMemo(() => {
+    const metricsByMatchId = new Map<string, PersonalBestMetric[]>();
+    if (!data || data.totals.matchCount < 2) return metricsByMatchId;
+    for (const metric of PERSONAL_BEST_METRICS) {
+      const matchId = data.personalBests[metric]?.matchId;
+      if (matchId)
+        metricsByMatchId.set(matchId, [...(metricsByMatchId.get(matchId) ?? []), metric]);
+    }
+    return metricsByMatchId;
+  }, [data]);
+}

@@ -1,0 +1,12 @@
+export { HeatLayer } from './components/pitch/HeatLayer';
+export { Pitch } from './components/pitch/Pitch';
+export { AdjustPitchScreen } from './screens/AdjustPitchScreen';
+export { CompareScreen } from './screens/CompareScreen';
+export { EditMatchScreen } from './screens/EditMatchScreen';
+export { InboxProblemsScreen } from './screens/InboxProblemsScreen';
+export { MatchBreakdownScreen } from './screens/MatchBreakdownScreen';
+export { MatchDetailScreen } from './screens/MatchDetailScreen';
+export { MatchesScreen } from './screens/MatchesScreen';
+export { MatchSprintsScreen } from './screens/MatchSprintsScreen';
+export { MetricGuideScreen } from './screens/MetricGuideScreen';
+export { TrimMatchScreen } from './screens/TrimMatchScreen';
