@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type {
   Account,
@@ -9,6 +9,7 @@ import type {
   SignInResult,
   SocialSignIn,
 } from '@data/api/generated';
+import { emailSchema } from '@data/session/emailSchema';
 import { profileFormSchema } from '@domain/text';
 
 import { ApiError } from './router';
@@ -18,8 +19,6 @@ const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_CODE_ATTEMPTS = 5;
 const MAX_CODES_PER_HOUR = 5;
 const HOUR_MS = 3_600_000;
-
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email());
 
 interface SignInCode {
   code: string;

@@ -1,5 +1,5 @@
 import type { AppContext } from '../context';
-import { hasErrorCode } from '../errors';
+import { hasErrorCode, toAppError } from '../errors';
 import { invalidateMatches, localApi } from '../localApi';
 import { mergeDuplicates } from '../matches/duplicates';
 import { findStoredMatch } from '../matches/matchTable';
@@ -7,9 +7,11 @@ import { notifyMatchesChanged } from '../matches/notifyMatchesChanged';
 import { decodeRecording } from '../recordings/codec';
 import { insertRecording } from '../recordings/recordingTable';
 import { refreshThumbnail } from '../recordings/thumbnails';
+import { selectAccountId } from '../session/sessionSlice';
 import type { WorkerRun } from '../workers/worker';
 import { createBackupClient, type BackupClient } from './backupClient';
 import { processQueue } from './processQueue';
+import { downloadErrorChanged } from './syncSlice';
 
 /** Downloads, validates and stores the recording of a restored match, and returns its bytes. */
 export async function downloadRecording(
@@ -77,6 +79,14 @@ export async function downloadPendingRecordings(
      ORDER BY failure_count, pending_downloads.started_at_ms DESC`,
     [client.accountId],
   );
-  const errors = await processQueue(rows, ({ id }) => downloadIfPending(context, client, id));
-  if (errors.length > 0) throw errors[0];
+  context.dispatch(downloadErrorChanged(null));
+  try {
+    const errors = await processQueue(rows, ({ id }) => downloadIfPending(context, client, id));
+    if (errors.length > 0) throw errors[0];
+  } catch (error) {
+    if (selectAccountId(context.getState()) === client.accountId && !run.signal.aborted) {
+      context.dispatch(downloadErrorChanged(toAppError(error, 'storage_error')));
+    }
+    throw error;
+  }
 }

@@ -8,11 +8,18 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** The error of the last finished run. */
   error: AppError | null;
+  /** The error of the last pass over the recordings that a restore has to download. */
+  downloadError: AppError | null;
   /** The account's profile, while it differs from the phone's and the player has not chosen. */
   conflictingProfile: ProfileFields | null;
 }
 
-const initialState: SyncStatus = { isSyncing: false, error: null, conflictingProfile: null };
+const initialState: SyncStatus = {
+  isSyncing: false,
+  error: null,
+  downloadError: null,
+  conflictingProfile: null,
+};
 
 /** Dispatched after a run in which the server accepted a change to a match or to the profile. */
 export const backupChanged = createAction('sync/backupChanged');
@@ -31,6 +38,9 @@ export const syncSlice = createSlice({
       state.isSyncing = false;
       state.error = payload;
     },
+    downloadErrorChanged(state, { payload }: PayloadAction<AppError | null>) {
+      state.downloadError = payload;
+    },
     conflictingProfileChanged(state, { payload }: PayloadAction<ProfileFields | null>) {
       state.conflictingProfile = payload;
     },
@@ -42,5 +52,6 @@ export const syncSlice = createSlice({
   },
 });
 
-export const { syncStarted, syncFinished, conflictingProfileChanged } = syncSlice.actions;
+export const { syncStarted, syncFinished, downloadErrorChanged, conflictingProfileChanged } =
+  syncSlice.actions;
 export const { selectSyncStatus, selectConflictingProfile } = syncSlice.selectors;
