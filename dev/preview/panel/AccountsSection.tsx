@@ -9,7 +9,7 @@ import { Section } from './controls';
 import { useTask } from './hooks';
 
 const POLL_INTERVAL_MS = 1500;
-const MAX_MESSAGE_COUNT = 3;
+const MAX_MESSAGE_COUNT = 30;
 
 function Mailbox(): ReactElement {
   /** Newest first. Null while the server does not answer. */
@@ -28,7 +28,7 @@ function Mailbox(): ReactElement {
   if (messages === null) return <p className="hint">The server is not answering.</p>;
   if (messages.length === 0) return <p className="hint">Emailed sign-in codes appear here.</p>;
   return (
-    <ul aria-label="Mailbox">
+    <ul aria-label="Mailbox" tabIndex={0}>
       {messages.map(({ to, subject, body, code, sentAt }, index) => (
         <li key={`${sentAt} ${index}`} className="row item" title={body}>
           <span>

@@ -27,9 +27,7 @@ export function MatchesSection({ device }: { device: PreviewDevice }): ReactElem
       >
         <Glyph name="soccer" /> Load demo season
       </button>
-      <p className="hint">
-        Skips onboarding and sends {SEASON_MATCH_COUNT} matches from the watch.
-      </p>
+      <p className="hint">Skips onboarding and adds {SEASON_MATCH_COUNT} matches.</p>
       <label className="button">
         <Glyph name="tray-arrow-down" /> Deliver a recording file
         <input

@@ -109,6 +109,8 @@ ul {
   display: grid;
   gap: 6px;
   list-style: none;
+  max-height: 130px;
+  overflow-y: auto;
 }
 code {
   color: var(--accent);

@@ -49,7 +49,8 @@ body,
   position: fixed;
   inset: 0;
   z-index: 100000;
-  color: #fff;
+  /* Inverts either theme to a neutral colour. */
+  color: #eaf2ff;
   mix-blend-mode: difference;
   pointer-events: none;
 }
