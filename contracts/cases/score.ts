@@ -61,11 +61,11 @@ export const scoreCases: MetricCase[] = [
   },
   {
     name: 'exactly half of the points dropped does not suggest indoor',
-    reasoning: '2 of 4.',
+    reasoning: '2 of 4. The other two are 1 m apart.',
     recording: createCaseRecording(
       walk.map(point => (point.t < 2 ? { ...point, hAccM: 35 } : point)),
     ),
-    expected: { indoorReason: null },
+    expected: { indoorReason: null, distanceM: 1 },
   },
   {
     name: 'more than half of the points dropped suggests indoor',
@@ -89,6 +89,6 @@ export const scoreCases: MetricCase[] = [
     recording: createCaseRecording(
       createPositions([0, 3, 0, 18, 0, -3, 0]).map(point => ({ ...point, t: point.t * 20 })),
     ),
-    expected: { indoorReason: null },
+    expected: { indoorReason: null, durationSec: 120 },
   },
 ];

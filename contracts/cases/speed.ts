@@ -67,7 +67,7 @@ export const speedCases: MetricCase[] = [
         point.t % 5 === 0 ? point : { ...point, speedMs: null },
       ),
     ),
-    expected: { speedEstimated: false },
+    expected: { speedEstimated: false, topSpeedKmh: 10.8 },
   },
   {
     name: 'a speed dropout of 6 s is derived from positions',
@@ -77,6 +77,6 @@ export const speedCases: MetricCase[] = [
         point.t % 6 === 0 ? point : { ...point, speedMs: null },
       ),
     ),
-    expected: { speedEstimated: true },
+    expected: { speedEstimated: true, topSpeedKmh: 10.8 },
   },
 ];

@@ -59,13 +59,13 @@ export const timeCases: MetricCase[] = [
     name: 'a final part of 29 s joins the previous row',
     reasoning: '89 m in 89 s, all in one row.',
     recording: createCaseRecording([createTrackPoint(0), createTrackPoint(89, { northM: 89 })]),
-    expected: { minuteStats: createRows({ distanceM: 89 }) },
+    expected: { distanceM: 89, minuteStats: createRows({ distanceM: 89 }) },
   },
   {
     name: 'a final part of 30 s is a row, and a step is divided by time',
     reasoning: '90 m in 90 s.',
     recording: createCaseRecording([createTrackPoint(0), createTrackPoint(90, { northM: 90 })]),
-    expected: { minuteStats: createRows({ distanceM: 60 }, { distanceM: 30 }) },
+    expected: { distanceM: 90, minuteStats: createRows({ distanceM: 60 }, { distanceM: 30 }) },
   },
   {
     name: 'rows follow active time',
@@ -84,6 +84,7 @@ export const timeCases: MetricCase[] = [
       { elapsedSec: 120 },
     ),
     expected: {
+      hsrDistanceM: 40,
       minuteStats: createRows({ distanceM: 16, hsrM: 40, sprints: 1 }, { distanceM: 24 }),
     },
   },

@@ -25,9 +25,7 @@ export function interpolateVelocities(samples: readonly VelocitySample[]): Veloc
       times,
       run.map(sample => sample.northMs),
     );
-    const speedMs = eastMs.map((east, tick) =>
-      Math.sqrt(east * east + northMs[tick] * northMs[tick]),
-    );
+    const speedMs = getMagnitudes(eastMs, northMs);
     return { startSec: times[0], samples: run, eastMs, northMs, speedMs };
   });
 }
@@ -36,10 +34,23 @@ export function getTickTime(curve: VelocityCurve, tick: number): number {
   return curve.startSec + tick / TICKS_PER_SEC;
 }
 
+function getMagnitudes(eastMs: readonly number[], northMs: readonly number[]): number[] {
+  const { sqrt } = Math;
+  const tickCount = eastMs.length;
+  const magnitudes = new Array<number>(tickCount);
+  for (let tick = 0; tick < tickCount; tick++) {
+    const east = eastMs[tick];
+    const north = northMs[tick];
+    magnitudes[tick] = sqrt(east * east + north * north);
+  }
+  return magnitudes;
+}
+
 /** Cubic Hermite spline whose tangents are central differences, one-sided at both ends. */
 function interpolateCatmullRom(times: readonly number[], values: readonly number[]): number[] {
   const lastIndex = values.length - 1;
-  const result: number[] = [];
+  const lastTick = (times[lastIndex] - times[0]) * TICKS_PER_SEC;
+  const result = new Array<number>(lastTick + 1);
   for (let index = 0; index < lastIndex; index++) {
     const before = Math.max(index - 1, 0);
     const after = Math.min(index + 2, lastIndex);
@@ -51,12 +62,14 @@ function interpolateCatmullRom(times: readonly number[], values: readonly number
     const quadratic = 3 * (end - start) - 2 * startTangent - endTangent;
     const cubic = 2 * (start - end) + startTangent + endTangent;
 
+    const firstTick = (times[index] - times[0]) * TICKS_PER_SEC;
     const tickCount = spanSec * TICKS_PER_SEC;
     for (let tick = 0; tick < tickCount; tick++) {
       const fraction = tick / tickCount;
-      result.push(start + fraction * (startTangent + fraction * (quadratic + fraction * cubic)));
+      result[firstTick + tick] =
+        start + fraction * (startTangent + fraction * (quadratic + fraction * cubic));
     }
   }
-  result.push(values[lastIndex]);
+  result[lastTick] = values[lastIndex];
   return result;
 }

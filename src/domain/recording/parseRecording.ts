@@ -30,6 +30,14 @@ const headerSchema = recordingSchema.extend({
 
 const newerFormatSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
 
+const readTime = createFieldReader('t');
+const readLatitude = createFieldReader('lat');
+const readLongitude = createFieldReader('lon');
+const readSpeed = createFieldReader('speedMs');
+const readCourse = createFieldReader('courseDeg');
+const readAccuracy = createFieldReader('hAccM');
+const readBpm = createFieldReader('bpm');
+
 /** Parses the text of a recording file. Throws `RecordingError`. */
 export function parseRecordingJson(text: string): Recording {
   let value: unknown;
@@ -92,40 +100,41 @@ function readRows<Value>(rows: unknown[], name: string, readRow: (row: Row) => V
 }
 
 function readPause(row: Row): Interval {
-  const startSec = readField(row.startSec, 't');
-  const endSec = readField(row.endSec, 't');
+  const startSec = readTime(row.startSec);
+  const endSec = readTime(row.endSec);
   if (startSec > endSec) {
     throw new RangeError(`startSec ${startSec} exceeds endSec ${endSec}`);
   }
   return { startSec, endSec };
 }
 
+/** An omitted optional field is read as null. */
 function readTrackPoint(row: Row): TrackPoint {
+  const { speedMs = null, courseDeg = null, hAccM = null } = row;
   return {
-    t: readField(row.t, 't'),
-    lat: readField(row.lat, 'lat'),
-    lon: readField(row.lon, 'lon'),
-    speedMs: readOptionalField(row.speedMs, 'speedMs'),
-    courseDeg: readOptionalField(row.courseDeg, 'courseDeg'),
-    hAccM: readOptionalField(row.hAccM, 'hAccM'),
+    t: readTime(row.t),
+    lat: readLatitude(row.lat),
+    lon: readLongitude(row.lon),
+    speedMs: speedMs === null ? null : readSpeed(speedMs),
+    courseDeg: courseDeg === null ? null : readCourse(courseDeg),
+    hAccM: hAccM === null ? null : readAccuracy(hAccM),
   };
 }
 
 function readHrSample(row: Row): HrSample {
-  return { t: readField(row.t, 't'), bpm: readField(row.bpm, 'bpm') };
+  return { t: readTime(row.t), bpm: readBpm(row.bpm) };
 }
 
-function readOptionalField(value: unknown, field: SampleField): number | null {
-  return value === null || value === undefined ? null : readField(value, field);
-}
-
-function readField(value: unknown, field: SampleField): number {
+function createFieldReader(field: SampleField): (value: unknown) => number {
   const limit = SAMPLE_LIMITS[field];
-  if (typeof value === 'number' && value >= -limit && value <= limit) {
-    return roundHalfUp(value, SAMPLE_SCALES[field]);
-  }
-  const received = typeof value === 'number' ? value : typeof value;
-  throw new RangeError(
-    `${field} must be a number from ${-limit} to ${limit}, received ${received}`,
-  );
+  const scale = SAMPLE_SCALES[field];
+  return value => {
+    if (typeof value === 'number' && value >= -limit && value <= limit) {
+      return roundHalfUp(value, scale);
+    }
+    const received = typeof value === 'number' || value === null ? value : typeof value;
+    throw new RangeError(
+      `${field} must be a number from ${-limit} to ${limit}, received ${received}`,
+    );
+  };
 }

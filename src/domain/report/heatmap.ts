@@ -22,7 +22,7 @@ export interface HeatmapDetail {
 }
 
 export const FULL_DETAIL: HeatmapDetail = { cellSize: 12, tolerance: 0.8 };
-export const THUMBNAIL_DETAIL: HeatmapDetail = { cellSize: 18, tolerance: 8 };
+export const THUMBNAIL_DETAIL: HeatmapDetail = { cellSize: 18, tolerance: 11 };
 
 interface Grid {
   data: Float64Array;

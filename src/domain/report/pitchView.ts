@@ -62,7 +62,7 @@ function isSecondHalf(t: number, halfTime: Interval | null): boolean {
   return halfTime !== null && t >= halfTime.endSec;
 }
 
-function isInPeriod(t: number, halfTime: Interval | null, period: Period): boolean {
+export function isInPeriod(t: number, halfTime: Interval | null, period: Period): boolean {
   return period === 'full' || isSecondHalf(t, halfTime) === (period === 'second');
 }
 
