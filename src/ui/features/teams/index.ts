@@ -1,2 +1,17 @@
+export { OfflineBanner } from './components/OfflineBanner';
+export { RankBadge } from './components/RankBadge';
+export { ResourceFallback } from './components/ResourceFallback';
+export { MatchScoreboardLinks } from './components/scoreboards/MatchScoreboardLinks';
+export { Podium } from './components/scoreboards/Podium';
 export { SignInPrompt } from './components/SignInPrompt';
+export { formatRank, formatScoreboardTitle } from './format';
+export { useRefreshControl } from './hooks/useRefreshControl';
+export { useTeamNotifications } from './hooks/useTeamNotifications';
+export { CreateTeamScreen } from './screens/CreateTeamScreen';
+export { JoinTeamScreen } from './screens/JoinTeamScreen';
+export { NewAnnouncementScreen } from './screens/NewAnnouncementScreen';
+export { ScoreboardScreen } from './screens/ScoreboardScreen';
+export { SessionDetailScreen } from './screens/SessionDetailScreen';
+export { SessionFormScreen } from './screens/SessionFormScreen';
+export { TeamDetailScreen } from './screens/TeamDetailScreen';
 export { TeamScreen } from './screens/TeamScreen';

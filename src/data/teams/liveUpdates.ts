@@ -1,0 +1,71 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import {
+  connectivityChanged,
+  foregroundChanged,
+  selectIsForeground,
+  selectIsOnline,
+} from '../device/deviceSlice';
+import { addAppListener, getAppContext, type AppStore } from '../store';
+import { remoteMatchesChanged } from '../sync/syncSlice';
+import { createLiveConnection, type LiveMessage } from './liveConnection';
+import { getChangedTags, invalidateAllTopics, teamsApi } from './teamsApi';
+import { noticeReceived, teamAccessLost } from './teamsSlice';
+
+function applyMessage(store: AppStore, message: LiveMessage): void {
+  switch (message.type) {
+    case 'ready':
+      // Events from before this connection are not replayed.
+      store.dispatch(invalidateAllTopics());
+      break;
+    case 'teamChanged':
+      store.dispatch(teamsApi.util.invalidateTags(getChangedTags(message.teamId, message.topics)));
+      break;
+    case 'teamRemoved':
+      store.dispatch(teamAccessLost(message.teamId));
+      store.dispatch(invalidateAllTopics());
+      break;
+    case 'matchesChanged':
+      store.dispatch(remoteMatchesChanged({ revision: message.revision }));
+      break;
+    case 'notice':
+      store.dispatch(noticeReceived(message.notice));
+      break;
+    case 'heartbeat':
+      break;
+  }
+}
+
+/** Applies the server's events to the store until the returned function is called. */
+export function startLiveUpdates(store: AppStore, token: string): () => void {
+  const { gateways } = getAppContext(store);
+  // The refetch finds out what happened: it fails as offline, or with a 401 that ends the session.
+  const refetch = (): void => void store.dispatch(invalidateAllTopics());
+  const connection = createLiveConnection(gateways.network, token, {
+    onMessage: message => applyMessage(store, message),
+    onInterrupted: refetch,
+    onUnauthorized: refetch,
+  });
+
+  // The socket stays open in the background for as long as the system lets the app run. After a
+  // suspension it can be dead without having reported it, so the foreground always replaces it.
+  const unsubscribe = store.dispatch(
+    addAppListener({
+      matcher: isAnyOf(connectivityChanged, foregroundChanged),
+      effect(action) {
+        if (!selectIsOnline(store.getState())) {
+          connection.close();
+        } else if (connectivityChanged.match(action) || selectIsForeground(store.getState())) {
+          connection.reconnect();
+          refetch();
+        }
+      },
+    }),
+  );
+
+  if (selectIsOnline(store.getState())) connection.reconnect();
+  return () => {
+    unsubscribe();
+    connection.close();
+  };
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { NextSession, Team } from '@data/api/generated';
+import { AppText, Avatar, Divider, Icon, Pill, TouchableCard } from '@ui/shared/components';
+import { spacing } from '@ui/shared/theme';
+
+import { formatDate, formatNearDay, formatTime, joinParts } from '../format';
+import { useNow } from '../hooks/useNow';
+
+function NextSessionRow({ session }: { session: NextSession }): ReactElement {
+  const { t } = useTranslation('teams');
+  const nowMs = useNow();
+  const { startsAt, viewerAnswer } = session;
+  const day = formatNearDay(startsAt, nowMs) ?? formatDate(startsAt, nowMs, 'day');
+  return (
+    <View style={[styles.row, styles.wrapping]}>
+      <View style={styles.session}>
+        <AppText variant="label" color="secondary">
+          {t('list.nextSession')}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {session.title}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {joinParts(day, formatTime(startsAt))}
+        </AppText>
+      </View>
+      {viewerAnswer === null ? (
+        <Pill tone="warning" label={t('list.answerNeeded')} />
+      ) : (
+        <Pill
+          tone={viewerAnswer === 'going' ? 'accent' : 'neutral'}
+          icon={viewerAnswer === 'going' ? 'check' : undefined}
+          label={t(`answer.${viewerAnswer}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function TeamCard({ team, onPress }: { team: Team; onPress: () => void }): ReactElement {
+  const { t } = useTranslation('teams');
+  return (
+    <TouchableCard onPress={onPress}>
+      <View style={styles.row}>
+        <Avatar name={team.name} size={52} />
+        <View style={styles.titles}>
+          <AppText variant="title">{team.name}</AppText>
+          <AppText variant="caption" color="secondary">
+            {joinParts(
+              t('players', { count: team.memberCount }),
+              team.role === 'admin' && t('admin'),
+            )}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" color="secondary" />
+      </View>
+      <Divider />
+      {team.nextSession ? (
+        <NextSessionRow session={team.nextSession} />
+      ) : (
+        <AppText variant="caption" color="secondary">
+          {t('list.noSession')}
+        </AppText>
+      )}
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrapping: { flexWrap: 'wrap' },
+  titles: { flex: 1, gap: 2 },
+  session: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+});
