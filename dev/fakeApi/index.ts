@@ -5,6 +5,7 @@ import { registerAuthRoutes } from './auth';
 import { registerDevRoutes } from './devRoutes';
 import { registerMatchRoutes } from './matches';
 import { FakeServer } from './server';
+import { registerTeamRoutes } from './teams';
 
 export interface FakeApi extends Backend {
   /** The stored data, for tests to read and to prepare. */
@@ -16,6 +17,7 @@ export function createFakeApi({ clock }: { clock: Clock }): FakeApi {
   const server = new FakeServer(clock);
   registerAuthRoutes(server);
   registerMatchRoutes(server);
+  registerTeamRoutes(server);
   registerDevRoutes(server);
   return {
     server,
