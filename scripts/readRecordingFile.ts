@@ -2,7 +2,11 @@ import { readFileSync, statSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { NIL, v5 as createNameBasedId } from 'uuid';
 import { ImportError } from '@data/import/ImportError';
-import { checkImportSize, MAX_IMPORT_BYTES, parseImportFile } from '@data/import/parseImportFile';
+import {
+  checkImportSize,
+  MAX_IMPORT_BYTES,
+  parseImportFileSync,
+} from '@data/import/parseImportFile';
 import type { Recording } from '@domain/types';
 
 /**
@@ -12,10 +16,13 @@ import type { Recording } from '@domain/types';
 export function readRecordingFile(path: string): Recording {
   checkImportSize(statSync(path).size);
   const bytes = readFileSync(path);
-  const { format, recording } = parseImportFile(/\.gz$/i.test(path) ? decompress(bytes) : bytes, {
-    id: NIL,
-    gender: 'male',
-  });
+  const { format, recording } = parseImportFileSync(
+    /\.gz$/i.test(path) ? decompress(bytes) : bytes,
+    {
+      id: NIL,
+      gender: 'male',
+    },
+  );
   return format === 'json'
     ? recording
     : { ...recording, id: createNameBasedId(recording.startedAt, NIL) };

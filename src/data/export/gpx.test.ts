@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { strToU8 } from 'fflate';
 import { analyzeRecording } from '@domain/analysis/analyzeRecording';
 import { createRecording, createTrackPoint } from '@test/factories/recording';
-import { parseImportFile } from '../import/parseImportFile';
+import { parseImportFileSync } from '../import/parseImportFile';
 import { buildGpx } from './gpx';
 
 const recording = createRecording({
@@ -21,7 +21,7 @@ function exportTrack(changes, source = recording) {
 }
 
 test('importing an export gives the same figures', () => {
-  const imported = parseImportFile(strToU8(buildGpx(recording, settings)), recording).recording;
+  const imported = parseImportFileSync(strToU8(buildGpx(recording, settings)), recording).recording;
 
   expect(analyzeRecording(imported).figures).toEqual(analyzeRecording(recording).figures);
 });

@@ -8,7 +8,7 @@ import {
   createTcxFile,
   createTcxText,
 } from '@test/factories/recordingFiles';
-import { MAX_IMPORT_BYTES, parseImportFile } from './parseImportFile';
+import { MAX_IMPORT_BYTES, parseImportFile, parseImportFileSync } from './parseImportFile';
 
 const defaults = { id: createRecordingId(9), gender: 'female' };
 const source = createRecording({ elapsedSec: 120 });
@@ -16,7 +16,7 @@ const gpxText = createGpxText(source);
 const tcxText = createTcxText(source);
 
 function importFile(content) {
-  return parseImportFile(typeof content === 'string' ? strToU8(content) : content, defaults);
+  return parseImportFileSync(typeof content === 'string' ? strToU8(content) : content, defaults);
 }
 
 function importFigures(content) {
@@ -55,6 +55,17 @@ describe.each([
       expect.objectContaining({ code: 'corrupt', message: expect.stringContaining('truncated') }),
     );
   });
+});
+
+test('other tasks run while a long XML file is parsed', async () => {
+  const bytes = createGpxFile(createRecording({ elapsedSec: 600 }));
+  const order = [];
+
+  const result = parseImportFile(bytes, defaults).finally(() => order.push('import'));
+  setTimeout(() => order.push('other task'), 0);
+
+  expect((await result).recording.trackPoints).toHaveLength(601);
+  expect(order).toEqual(['other task', 'import']);
 });
 
 test('a JSON recording keeps its own fields', () => {
@@ -111,6 +122,10 @@ describe.each([
     ['fractional seconds', text.replaceAll('.000Z', '.6543210Z')],
     ['several segments or laps', text.replace(pointPattern, `$&${separator}`)],
     ['repeated timestamps', text.replace(pointPattern, '$&$&')],
+    [
+      'a point inside a comment',
+      text.replace(pointPattern, point => `<!-- ${point.replace('T13', 'T12')} -->${point}`),
+    ],
     ['non-Latin text', text.replace('?>', '?><!-- 足球 ⚽ -->')],
   ])('%s', (_name, variant) => {
     expect(variant).not.toBe(text);
@@ -139,6 +154,14 @@ test.each([
   ['a FIT course', 'unsupportedType', () => createFitFile(source, 'course')],
   ['a FIT file with a wrong checksum', 'corrupt', () => corruptByte(createFitFile(source), 200)],
   ['XML that ends between two points', 'corrupt', () => gpxText.split('</trkseg>')[0]],
+  ['a point without its end tag', 'corrupt', () => gpxText.replace('</trkpt>', '')],
+  ['a malformed tag inside a point', 'corrupt', () => gpxText.replace('</ele>', '</el>')],
+  ['a TCX course', 'unsupportedType', () => tcxText.replaceAll('Activities', 'Courses')],
+  [
+    'self-closing points',
+    'noTimestamps',
+    () => '<gpx><trk><trkseg><trkpt lat="45" lon="9"/></trkseg></trk></gpx>',
+  ],
   ['a decimal comma', 'corrupt', () => gpxText.replace('lat="45"', 'lat="45,1"')],
   ['a latitude out of range', 'corrupt', () => gpxText.replace('lat="45"', 'lat="145"')],
   ['an ambiguous date', 'corrupt', () => gpxText.replace('2026-10-10T', '10/10/2026 ')],

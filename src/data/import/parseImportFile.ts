@@ -2,12 +2,14 @@ import { strFromU8 } from 'fflate';
 import { parseRecordingJson } from '@domain/recording/parseRecording';
 import { RecordingError } from '@domain/recording/RecordingError';
 import type { Recording } from '@domain/types';
+import { yieldToEventLoop } from '../workers/yieldToEventLoop';
 import type { Activity } from './activity';
 import { convertActivity, type RecordingDefaults } from './convertActivity';
 import { ImportError } from './ImportError';
 import { readFit } from './readFit';
 import { readGpx } from './readGpx';
 import { readTcx } from './readTcx';
+import type { Steps } from './xmlBatches';
 
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 
@@ -34,12 +36,36 @@ export function checkImportSize(sizeBytes: number): void {
 
 /**
  * Converts a FIT, GPX or TCX file, or a JSON recording. The content determines the format, because
- * a file from "Open with" may have no name. Throws `ImportError`.
+ * a file from "Open with" may have no name. Touches and renders run between the steps.
+ * Rejects with `ImportError`.
  */
-export function parseImportFile(bytes: Uint8Array, defaults: RecordingDefaults): ImportedFile {
+export async function parseImportFile(
+  bytes: Uint8Array,
+  defaults: RecordingDefaults,
+): Promise<ImportedFile> {
+  const steps = runImportSteps(bytes, defaults);
+  let step = steps.next();
+  while (!step.done) {
+    await yieldToEventLoop();
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** `parseImportFile` for scripts, which have no screen to keep responsive. */
+export function parseImportFileSync(bytes: Uint8Array, defaults: RecordingDefaults): ImportedFile {
+  const steps = runImportSteps(bytes, defaults);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+function* runImportSteps(bytes: Uint8Array, defaults: RecordingDefaults): Steps<ImportedFile> {
   checkImportSize(bytes.length);
   try {
-    return convertFile(bytes, defaults);
+    return yield* convertFile(bytes, defaults);
   } catch (error) {
     throw error instanceof RecordingError
       ? new ImportError(error.code === 'invalid' ? 'corrupt' : error.code, error.message)
@@ -47,7 +73,7 @@ export function parseImportFile(bytes: Uint8Array, defaults: RecordingDefaults):
   }
 }
 
-function convertFile(bytes: Uint8Array, defaults: RecordingDefaults): ImportedFile {
+function* convertFile(bytes: Uint8Array, defaults: RecordingDefaults): Steps<ImportedFile> {
   function toImportedFile(format: ImportFormat, activity: Activity): ImportedFile {
     const recording = convertActivity(activity, defaults);
     return { format, recording, deviceSport: activity.deviceSport };
@@ -72,6 +98,6 @@ function convertFile(bytes: Uint8Array, defaults: RecordingDefaults): ImportedFi
     );
   }
   return rootName === 'gpx'
-    ? toImportedFile('gpx', readGpx(text))
-    : toImportedFile('tcx', readTcx(text));
+    ? toImportedFile('gpx', yield* readGpx(text))
+    : toImportedFile('tcx', yield* readTcx(text));
 }

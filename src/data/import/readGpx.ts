@@ -2,23 +2,22 @@ import type { Activity, ActivitySample } from './activity';
 import {
   getChild,
   getDescendants,
-  parseXml,
   readNumber,
   readText,
   readTimeMs,
   readUtcOffsetMin,
   type XmlNode,
 } from './xml';
+import { parseXmlInBatches, type Steps } from './xmlBatches';
 
-export function readGpx(text: string): Activity {
-  const gpx = getChild(parseXml(text), 'gpx');
-  const trackPoints = getDescendants(gpx, 'trk', 'trkseg', 'trkpt');
-  const points = trackPoints.length > 0 ? trackPoints : getDescendants(gpx, 'rte', 'rtept');
+export function* readGpx(text: string): Steps<Activity> {
+  const { document, firstElement, values } = yield* parseXmlInBatches(text, 'trkpt', readPoint);
+  const gpx = getChild(document, 'gpx');
   return {
-    samples: points.map(readPoint),
+    samples: values.length > 0 ? values : getDescendants(gpx, 'rte', 'rtept').map(readPoint),
     timerEvents: [],
     activeKcal: 0,
-    utcOffsetMin: readUtcOffsetMin(points[0], 'time'),
+    utcOffsetMin: readUtcOffsetMin(firstElement, 'time'),
     deviceSport: readText(getChild(gpx, 'trk'), 'type'),
   };
 }

@@ -1,31 +1,34 @@
 import { sumBy } from '@domain/math';
 import type { Activity, ActivitySample } from './activity';
+import { ImportError } from './ImportError';
 import {
   getChild,
   getDescendants,
-  parseXml,
   readNumber,
   readText,
   readTimeMs,
   readUtcOffsetMin,
   type XmlNode,
 } from './xml';
+import { parseXmlInBatches, type Steps } from './xmlBatches';
 
 /** The times of a lap are not read, because writers contradict their own samples there. */
-export function readTcx(text: string): Activity {
-  const activities = getDescendants(
-    parseXml(text),
-    'TrainingCenterDatabase',
-    'Activities',
-    'Activity',
+export function* readTcx(text: string): Steps<Activity> {
+  const { document, firstElement, values } = yield* parseXmlInBatches(
+    text,
+    'Trackpoint',
+    readPoint,
   );
+  const activities = getDescendants(document, 'TrainingCenterDatabase', 'Activities', 'Activity');
+  if (activities.length === 0 && values.length > 0) {
+    throw new ImportError('unsupportedType', 'TCX file contains a course, expected an activity');
+  }
   const laps = activities.flatMap(activity => getDescendants(activity, 'Lap'));
-  const points = laps.flatMap(lap => getDescendants(lap, 'Track', 'Trackpoint'));
   return {
-    samples: points.map(readPoint),
+    samples: values,
     timerEvents: [],
     activeKcal: sumBy(laps, lap => readNumber(lap, 'Calories') ?? 0),
-    utcOffsetMin: readUtcOffsetMin(points[0], 'Time'),
+    utcOffsetMin: readUtcOffsetMin(firstElement, 'Time'),
     deviceSport: readText(activities[0], 'Sport'),
   };
 }

@@ -20,9 +20,8 @@ const TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)?(?:Z|([+-]\d
 export function parseXml(text: string): XmlNode {
   try {
     return parser.parse(text, true);
-  } catch (error) {
-    const cause = (error instanceof Error ? error.message : String(error)).replace(/\s+/g, ' ');
-    throw new ImportError('corrupt', `XML is truncated or malformed: ${cause.slice(0, 200)}`);
+  } catch (cause) {
+    throw new ImportError('corrupt', 'XML is truncated or malformed', { cause });
   }
 }
 
