@@ -100,6 +100,11 @@ class UnauthorizedError(ApiError):
         )
 
 
+class AccountDeletedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.ACCOUNT_DELETED, "The token's account has been deleted")
+
+
 def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     """Build the `responses` argument of a route that can fail with `codes`."""
     codes_by_status: dict[int, list[ErrorCode]] = defaultdict(list)

@@ -1,6 +1,6 @@
 """Keyset pagination for lists that are ordered by an instant and an id."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Annotated, NamedTuple, TypeVar
@@ -10,7 +10,7 @@ from fastapi import Depends, Query
 
 from app.schemas import MAX_INSTANT, MIN_INSTANT
 
-Row = TypeVar("Row")
+Item = TypeVar("Item")
 
 _MICROSECOND = timedelta(microseconds=1)
 
@@ -29,19 +29,23 @@ class PageRequest:
     cursor: SortKey | None
     limit: int
 
-    @property
-    def fetch_count(self) -> int:
-        """One row more than `limit`, which shows whether another page exists."""
-        return self.limit + 1
+    def build_parameters(self, initial_cursor: SortKey) -> dict[str, object]:
+        """SQL parameters for one row more than `limit`, which shows whether a next page exists."""
+        cursor = self.cursor or initial_cursor
+        return {
+            "cursor_instant": cursor.instant,
+            "cursor_id": cursor.id,
+            "row_count": self.limit + 1,
+        }
 
-    def split_rows(
-        self, rows: Sequence[Row], get_sort_key: Callable[[Row], SortKey]
-    ) -> tuple[Sequence[Row], str | None]:
-        """Return the rows of this page and the cursor of the next page."""
-        if len(rows) <= self.limit:
-            return rows, None
-        key = get_sort_key(rows[self.limit - 1])
-        return rows[: self.limit], f"{(key.instant - MIN_INSTANT) // _MICROSECOND}_{key.id.hex}"
+    def split_items(
+        self, items: list[Item], get_sort_key: Callable[[Item], SortKey]
+    ) -> tuple[list[Item], str | None]:
+        """Return the items of this page and the cursor of the next page."""
+        if len(items) <= self.limit:
+            return items, None
+        key = get_sort_key(items[self.limit - 1])
+        return items[: self.limit], f"{(key.instant - MIN_INSTANT) // _MICROSECOND}_{key.id.hex}"
 
 
 async def parse_page_request(

@@ -46,7 +46,7 @@ async def create_session(
     database: Database, admin: TeamAdmin, now: Now, creation: SessionCreation
 ) -> TeamSessionDetail:
     """Idempotent by `id`. Returns the first occurrence, which has that id."""
-    await service.create_sessions(database, admin.team_id, creation, now)
+    await service.create_sessions(database, admin, creation, now)
     return await queries.get_session_detail(database, admin, creation.id)
 
 
@@ -71,7 +71,7 @@ async def edit_session(
     database: Database, admin: SessionAdmin, session_id: SessionId, now: Now, edit: SessionEdit
 ) -> TeamSessionDetail:
     """Answers are kept. A lower player limit moves the latest answers to the waiting list."""
-    await service.edit_sessions(database, session_id, edit, now)
+    await service.edit_sessions(database, admin, session_id, edit, now)
     return await queries.get_session_detail(database, admin, session_id)
 
 

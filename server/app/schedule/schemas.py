@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from functools import cache
 from typing import Annotated
@@ -9,6 +10,8 @@ from pydantic import AfterValidator, Field, StringConstraints
 from app.accounts.schemas import Player
 from app.schemas import ApiSchema, Instant, SingleLine, Trimmed
 
+_MAX_START_YEAR = 2100
+
 _load_time_zone_names = cache(available_timezones)
 
 
@@ -16,6 +19,12 @@ def _check_time_zone(name: str) -> str:
     if name not in _load_time_zone_names():
         raise ValueError("timeZone must be an IANA time zone name")
     return name
+
+
+def _check_start_year(starts_at: datetime) -> datetime:
+    if starts_at.year > _MAX_START_YEAR:
+        raise ValueError(f"startsAt must not be after the year {_MAX_START_YEAR}")
+    return starts_at
 
 
 class Answer(StrEnum):
@@ -41,7 +50,7 @@ class SessionFields(ApiSchema):
     location: (
         Annotated[str, StringConstraints(min_length=1, max_length=80), Trimmed, SingleLine] | None
     )
-    starts_at: Instant
+    starts_at: Annotated[Instant, AfterValidator(_check_start_year)]
     time_zone: Annotated[str, StringConstraints(max_length=64), AfterValidator(_check_time_zone)]
     """IANA name. Weekly occurrences keep the wall-clock time of `startsAt` in this zone."""
     player_limit: Annotated[int, Field(ge=1, le=40)] | None

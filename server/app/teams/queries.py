@@ -1,0 +1,62 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.database import execute_sql
+from app.teams.access import TeamResourceNotFoundError
+from app.teams.schemas import Member, Team
+
+_TEAMS = """
+    SELECT
+        team.id, name, created_at, role, is_creator,
+        CASE WHEN role = 'admin' THEN join_code END AS join_code,
+        (SELECT count(*) FROM membership WHERE team_id = team.id) AS member_count,
+        (
+            SELECT json_build_object(
+                'id', id,
+                'title', title,
+                'startsAt', starts_at,
+                'viewerAnswer',
+                (SELECT answer FROM rsvp WHERE session_id = id AND user_id = :viewer_id)
+            )
+            FROM team_session
+            WHERE team_id = team.id AND starts_at > :now AND NOT cancelled
+            ORDER BY starts_at, id
+            LIMIT 1
+        ) AS next_session
+    FROM membership
+    JOIN team ON team.id = membership.team_id
+    WHERE user_id = :viewer_id
+"""
+_SELECT_TEAMS = text(_TEAMS + "ORDER BY joined_at, team.id")
+_SELECT_TEAM = text(_TEAMS + "AND team.id = :team_id")
+
+_SELECT_MEMBERS = text("""
+    SELECT user_id, display_name, role, is_creator, joined_at
+    FROM membership
+    JOIN account ON account.id = user_id
+    WHERE team_id = :team_id
+    ORDER BY joined_at, user_id
+""")
+
+
+async def list_teams(database: AsyncSession, viewer_id: UUID, now: datetime) -> list[Team]:
+    result = await execute_sql(database, _SELECT_TEAMS, viewer_id=viewer_id, now=now)
+    return [Team.model_validate(row) for row in result.mappings()]
+
+
+async def get_team(database: AsyncSession, viewer_id: UUID, team_id: UUID, now: datetime) -> Team:
+    result = await execute_sql(
+        database, _SELECT_TEAM, viewer_id=viewer_id, team_id=team_id, now=now
+    )
+    row = result.mappings().first()
+    if row is None:
+        raise TeamResourceNotFoundError
+    return Team.model_validate(row)
+
+
+async def list_members(database: AsyncSession, team_id: UUID) -> list[Member]:
+    result = await execute_sql(database, _SELECT_MEMBERS, team_id=team_id)
+    return [Member.model_validate(row) for row in result.mappings()]
