@@ -18,9 +18,9 @@ export type RootStackParams = {
   WatchSetup: undefined;
 
   MatchDetail: { matchId: string };
-  MatchAnalysis: { matchId: string };
+  MatchBreakdown: { matchId: string };
   MatchSprints: { matchId: string };
-  MatchGuide: { matchId: string };
+  MetricGuide: { matchId: string };
   EditMatch: { matchId: string };
   Compare: { matchId: string; otherMatchId?: string };
   TrimMatch: { matchId: string };

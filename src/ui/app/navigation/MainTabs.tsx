@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MatchesScreen } from '@ui/features/matches';
 import { ProfileScreen } from '@ui/features/profile';
 import { RankingsScreen } from '@ui/features/rankings';
-import { TeamScreen } from '@ui/features/teams';
+import { TeamScreen, useTeamNotifications } from '@ui/features/teams';
 import type { TabParams } from '@ui/shared/navigation';
 
 import { TabBar } from './TabBar';
@@ -12,6 +12,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactElement {
+  useTeamNotifications();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Matches" component={MatchesScreen} />

@@ -4,6 +4,18 @@ import type { ReactElement } from 'react';
 
 import { useAppSelector } from '@data/hooks';
 import { selectProfile, selectSettings } from '@data/preferences/preferencesSlice';
+import { DeleteAccountScreen, SignInScreen } from '@ui/features/auth';
+import {
+  AdjustPitchScreen,
+  CompareScreen,
+  EditMatchScreen,
+  InboxProblemsScreen,
+  MatchBreakdownScreen,
+  MatchDetailScreen,
+  MatchSprintsScreen,
+  MetricGuideScreen,
+  TrimMatchScreen,
+} from '@ui/features/matches';
 import {
   OnboardingPermissionsScreen,
   OnboardingProfileScreen,
@@ -12,6 +24,15 @@ import {
 } from '@ui/features/onboarding';
 import { EditProfileScreen } from '@ui/features/profile';
 import { AboutScreen, SettingsScreen } from '@ui/features/settings';
+import {
+  CreateTeamScreen,
+  JoinTeamScreen,
+  NewAnnouncementScreen,
+  ScoreboardScreen,
+  SessionDetailScreen,
+  SessionFormScreen,
+  TeamDetailScreen,
+} from '@ui/features/teams';
 import type { RootStackParams } from '@ui/shared/navigation';
 
 import { MainTabs } from './MainTabs';
@@ -34,6 +55,24 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="WatchSetup" component={WatchSetupScreen} />
+            <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+            <Stack.Screen name="MatchBreakdown" component={MatchBreakdownScreen} />
+            <Stack.Screen name="MatchSprints" component={MatchSprintsScreen} />
+            <Stack.Screen name="MetricGuide" component={MetricGuideScreen} />
+            <Stack.Screen name="EditMatch" component={EditMatchScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="TrimMatch" component={TrimMatchScreen} />
+            <Stack.Screen name="AdjustPitch" component={AdjustPitchScreen} />
+            <Stack.Screen name="InboxProblems" component={InboxProblemsScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
+            <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+            <Stack.Screen name="TeamDetail" component={TeamDetailScreen} />
+            <Stack.Screen name="NewAnnouncement" component={NewAnnouncementScreen} />
+            <Stack.Screen name="SessionForm" component={SessionFormScreen} />
+            <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+            <Stack.Screen name="Scoreboard" component={ScoreboardScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

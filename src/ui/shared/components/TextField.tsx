@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useMaskedInputProps } from 'react-native-mask-input';
 
 import { createThemedStyles, fonts, radii, spacing, useTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
 
-type TextFieldProps = FieldProps & TextInputProps;
+type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextField({
   label,

@@ -13,7 +13,10 @@ import { spacing } from '../theme';
 
 export function ProfileFields({ control }: { control: Control<ProfileForm> }): ReactElement {
   const { t } = useTranslation();
-  const name = useController({ control, name: 'displayName' });
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: nameState,
+  } = useController({ control, name: 'displayName' });
   const gender = useController({ control, name: 'gender' });
   const selectedGender: Gender | undefined = gender.field.value;
   const genderHint = selectedGender
@@ -25,9 +28,10 @@ export function ProfileFields({ control }: { control: Control<ProfileForm> }): R
     <View style={styles.fields}>
       <TextField
         label={t('profileForm.name')}
-        value={name.field.value}
-        onChangeText={name.field.onChange}
-        error={name.fieldState.error && t('profileForm.nameInvalid', { ...DISPLAY_NAME_LIMITS })}
+        ref={nameRef}
+        value={name.value}
+        onChangeText={name.onChange}
+        error={nameState.error && t('profileForm.nameInvalid', { ...DISPLAY_NAME_LIMITS })}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}

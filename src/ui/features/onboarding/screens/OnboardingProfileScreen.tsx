@@ -9,6 +9,7 @@ import { showErrorToast } from '@ui/shared/errorToast';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { ProfileFields, useProfileForm } from '@ui/shared/profileForm';
 
+import { HeatIllustration } from '../components/HeatIllustration';
 import { Introduction } from '../components/Introduction';
 import { OnboardingStep } from '../components/OnboardingStep';
 
@@ -28,6 +29,7 @@ export function OnboardingProfileScreen({
       step={1}
       buttons={<Button label={t('common:continue')} isBusy={isLoading} onPress={submit} />}
     >
+      <HeatIllustration />
       <Introduction title={t('profile.title')} body={t('profile.body')} />
       <ProfileFields control={form.control} />
     </OnboardingStep>

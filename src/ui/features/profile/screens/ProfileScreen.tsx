@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupStatus } from '@ui/features/auth';
 import {
   ErrorState,
   IconButton,
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactElement {
       {model.profile && (
         <ProfileCard profile={model.profile} onEdit={() => navigation.navigate('EditProfile')} />
       )}
+      <BackupStatus />
       {model.state === 'loading' && (
         <Skeleton>
           <SkeletonBlock height={22} width={90} />

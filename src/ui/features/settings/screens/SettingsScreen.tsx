@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { THEME_SETTINGS } from '@data/preferences/preferencesSlice';
+import { AccountSection } from '@ui/features/auth';
 import {
   ListRow,
   RowGroup,
@@ -45,7 +46,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         value={settings.theme}
         onChange={theme => changeSettings({ theme })}
       />
-      <SectionTitle title={t('sections.data')} />
+      <AccountSection />
+      <SectionTitle title={t('dataSection')} />
       <RowGroup>
         <ListRow
           icon="archive-arrow-down-outline"

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  sections: { account: 'Account', data: 'Your data' },
+  dataSection: 'Your data',
   defaultVisibility: {
     title: 'Who sees new matches',
     note: 'You can change any match on its own page.',
@@ -28,7 +28,7 @@ export const settings = {
     title: 'About',
     name: 'Mezzala',
     version: 'Version {{appVersion}} ({{buildNumber}})',
-    tagline: 'The midfielder who covers the most ground. Now that’s you.',
+    tagline: 'Football tracking with only a watch.',
     route: {
       title: 'Your route is yours',
       body: 'Teammates only ever see the figures of matches you share. Your route stays on your devices and, if you sign in, in your private backup.',
