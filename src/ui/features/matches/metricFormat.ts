@@ -98,6 +98,20 @@ export function readMetric(
   return { ...reading, change: { text, isImprovement: isHigherBetter && difference > 0 } };
 }
 
+/** The metrics that both matches have, followed by those that only one of them has. */
+export function readComparableMetrics(
+  match: MetricSource,
+  baselineMatch: MetricSource,
+  metrics: readonly Metric[],
+  t: MatchText,
+): MetricReading[] {
+  const readings = metrics.map(metric => readMetric(match, baselineMatch, metric, t));
+  return [
+    ...readings.filter(reading => reading.change !== null),
+    ...readings.filter(reading => (reading.value === null) !== (reading.baseline === null)),
+  ];
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -78,7 +78,7 @@ export function ComparisonRow({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { gap: spacing.xs },
+  row: { gap: 6, paddingBottom: spacing.xs },
   texts: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reversed: { flexDirection: 'row-reverse' },
   value: { minWidth: 56 },

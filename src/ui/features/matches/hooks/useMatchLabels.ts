@@ -26,9 +26,11 @@ export interface MatchLabels {
   details: string;
 }
 
-export function useMatchLabels(match: Match): MatchLabels {
+/** Set `omitsYear` below a heading that names the year. */
+export function useMatchLabels(match: Match, { omitsYear = false } = {}): MatchLabels {
   const t = useMatchText();
-  const day = useDateFormatter()(match, 'day');
+  const formatDate = useDateFormatter();
+  const day = (omitsYear ? formatMatchDate : formatDate)(match, 'day');
   const leadingParts = [match.title !== null && day, t(`common:sport.${match.sport}`)];
   const duration = formatMetric('durationSec', match.durationSec, t);
   return {

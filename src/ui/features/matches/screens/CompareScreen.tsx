@@ -19,7 +19,7 @@ import { UnavailableScreen } from '../components/UnavailableScreen';
 import { useCompareModel, type ReadyComparison } from '../hooks/useCompareModel';
 import { useDateFormatter } from '../hooks/useMatchLabels';
 import { useMatchText } from '../hooks/useMatchText';
-import { readMetric } from '../metricFormat';
+import { readComparableMetrics } from '../metricFormat';
 
 const ROW_METRICS = [
   ...METRICS.filter(metric => metric !== 'energyScore' && metric !== 'durationSec'),
@@ -36,9 +36,7 @@ function Comparison({ match, otherMatch, list, onChange }: ComparisonProps): Rea
   const [pickedSide, setPickedSide] = useState<ComparisonSide | null>(null);
   const ids = { matchId: match.id, otherMatchId: otherMatch.id };
   const swapSides = (): void => onChange({ matchId: otherMatch.id, otherMatchId: match.id });
-  const readings = ROW_METRICS.map(metric => readMetric(match, otherMatch, metric, t)).filter(
-    reading => reading.value !== null || reading.baseline !== null,
-  );
+  const readings = readComparableMetrics(match, otherMatch, ROW_METRICS, t);
 
   function selectMatch(id: string): void {
     const isLeft = pickedSide === 'left';

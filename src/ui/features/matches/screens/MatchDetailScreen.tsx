@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { MatchScoreboardLinks } from '@ui/features/teams';
 import { IconButton, Screen, ScreenHeader } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 
@@ -63,6 +64,7 @@ function MatchReportView(model: ReadyMatchDetail): ReactElement {
         </>
       )}
       <HeartRateCard {...model} showsFigures={showsTrack} />
+      <MatchScoreboardLinks matchId={match.id} />
       <MatchLinks match={match} />
       <MatchOptions {...model} />
     </Screen>

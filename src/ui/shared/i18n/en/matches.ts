@@ -20,6 +20,7 @@ const list = {
     emptyBody: 'Your match shows up here when you tap End.',
     import: 'Import a watch file',
     importButton: 'Import',
+    bestCount: '{{count}} bests',
   },
   form: {
     title: 'Form · last {{count}} matches',
@@ -401,6 +402,7 @@ export const matches = {
   metricShort: {
     ...metric,
     energyScore: 'Score',
+    hsrDistanceM: 'HSR distance',
     accelCount: 'Accels',
     decelCount: 'Decels',
     directionChanges: 'Turns',

@@ -7,7 +7,7 @@ import type { MatchFigures } from '@domain/types';
 import { AppText, Button, Card } from '@ui/shared/components';
 
 import { useMatchText } from '../../hooks/useMatchText';
-import { readMetric } from '../../metricFormat';
+import { readComparableMetrics } from '../../metricFormat';
 import { ComparisonRow } from '../ComparisonRow';
 
 const METRICS = [...GPS_METRICS, 'avgHr', 'maxHr', 'durationSec'] as const;
@@ -55,9 +55,7 @@ export function HalvesCard({ halves, indoor, onMarkHalfTime }: HalvesCardProps):
   // A half has no score of its own, because the sprint target is that of a whole match.
   const first = { ...halves.first, indoor, energyScore: null };
   const second = { ...halves.second, indoor, energyScore: null };
-  const readings = METRICS.map(metric => readMetric(second, first, metric, t)).filter(
-    reading => reading.value !== null || reading.baseline !== null,
-  );
+  const readings = readComparableMetrics(second, first, METRICS, t);
   return (
     <Card>
       {title}

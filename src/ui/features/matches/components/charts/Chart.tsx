@@ -51,10 +51,15 @@ export function Chart({
     [height - MARGIN.bottom, MARGIN.top],
   );
   const grid = yTicks.map(tick => `M${MARGIN.left},${y(tick)}H${right}`).join('');
+  const markers = xTicks
+    .filter(tick => tick.isMarked)
+    .map(tick => `M${x(tick.value)},${y.range().join('V')}`)
+    .join('');
   return (
     <View accessible role="img" aria-label={summary} style={{ height }} onLayout={handleLayout}>
       <Svg width={width} height={height} style={styles.drawing}>
         <Path d={grid} stroke={colors.border} />
+        <Path d={markers} stroke={colors.outline} strokeDasharray={[2, 3]} />
         {renderPlot({ x, y })}
       </Svg>
       {yTicks.map(tick => (

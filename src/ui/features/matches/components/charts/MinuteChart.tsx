@@ -1,6 +1,6 @@
 import { maxIndex } from 'd3-array';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { MinuteStat } from '@domain/types';
@@ -65,15 +65,22 @@ export function MinuteChart({ minuteStats, halfTimeMinute }: MinuteChartProps): 
       <AppText role="heading" aria-level={2} variant="heading">
         {t('minutes.title')}
       </AppText>
-      <ChipGroup
-        label={t('minutes.metricLabel')}
-        options={MINUTE_METRICS.map(value => ({ value, label: t(`minutes.metric.${value}`) }))}
-        value={metric}
-        onChange={value => {
-          setMetric(value);
-          setTouchedIndex(null);
-        }}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chips}
+        contentContainerStyle={styles.chipsContent}
+      >
+        <ChipGroup
+          label={t('minutes.metricLabel')}
+          options={MINUTE_METRICS.map(value => ({ value, label: t(`minutes.metric.${value}`) }))}
+          value={metric}
+          onChange={value => {
+            setMetric(value);
+            setTouchedIndex(null);
+          }}
+        />
+      </ScrollView>
       <View style={styles.chart}>
         <ChartCaption
           unit={t(`minutes.unit.${metric}`)}
@@ -104,5 +111,7 @@ export function MinuteChart({ minuteStats, halfTimeMinute }: MinuteChartProps): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  chips: { marginHorizontal: -spacing.lg },
+  chipsContent: { paddingHorizontal: spacing.lg },
   chart: { gap: spacing.xs },
 });

@@ -3,9 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Period } from '@domain/report/pitchView';
-import { AppText, Card, ChipGroup, Icon, SegmentedControl, Touchable } from '@ui/shared/components';
+import {
+  AppText,
+  Card,
+  ChipGroup,
+  Divider,
+  Icon,
+  SegmentedControl,
+  Touchable,
+} from '@ui/shared/components';
 import { MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ReadyMatchDetail } from '../../hooks/useMatchDetailModel';
 import { useMatchText } from '../../hooks/useMatchText';
 import { PITCH_ASPECT_RATIO } from '../pitch/Pitch';
@@ -19,12 +28,16 @@ const PERIODS: Period[] = ['full', 'first', 'second'];
 
 function PrivacyNote(): ReactElement {
   const t = useMatchText();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View style={styles.privacy}>
-      <Icon name="lock" size={14} color="secondary" />
-      <AppText variant="caption" color="secondary">
-        {t('pitch.onlyYou')}
-      </AppText>
+    <View accessible role="img" aria-label={t('pitch.onlyYou')} style={styles.privacy}>
+      {' '}
+      <Icon name="lock" size={14} color="secondary" />{' '}
+      {!isNarrow && (
+        <AppText variant="caption" color="secondary">
+          {t('pitch.onlyYou')}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -82,6 +95,7 @@ export function PitchCard({
     return view === 'heatmap' ? <HeatmapView {...props} /> : <SprintsView {...props} />;
   }
 
+  const showsPitch = report !== null && view !== 'route';
   const pitchSource = match.pitchAdjustment ? 'own' : effectivePitch ? 'venue' : 'approximate';
   return (
     <Card style={styles.card}>
@@ -109,13 +123,18 @@ export function PitchCard({
           )}
           <PrivacyNote />
         </View>
-        {report && view !== 'route' && hasHalves && period !== 'first' && (
+        {showsPitch && (
+          <View style={styles.divider}>
+            <Divider />
+          </View>
+        )}
+        {showsPitch && hasHalves && period !== 'first' && (
           <RotationToggle
             isOn={rotateSecondHalf}
             onChange={isOn => void updateMatch({ rotateSecondHalf: isOn })}
           />
         )}
-        {report && view !== 'route' && (
+        {showsPitch && (
           <View style={styles.line}>
             <AppText variant="caption" color="secondary" style={styles.note}>
               {t(`pitch.source.${pitchSource}`)}
@@ -137,11 +156,12 @@ const styles = StyleSheet.create({
   line: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   note: { flex: 1 },
+  divider: { marginTop: spacing.sm },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

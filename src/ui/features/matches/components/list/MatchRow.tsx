@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PersonalBestMetric } from '@data/matches/lifetimeStats';
 import type { MatchListItem } from '@data/matches/matchQueries';
 import { AppText, Icon, ScoreRing, TouchableCard } from '@ui/shared/components';
 import { createThemedStyles, spacing } from '@ui/shared/theme';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMatchLabels } from '../../hooks/useMatchLabels';
 import { useMatchText, type MatchText } from '../../hooks/useMatchText';
 import { formatMetric } from '../../metricFormat';
@@ -13,11 +14,9 @@ import { SYNC_STATE_ICONS } from '../../syncStateIcons';
 import { HeatLayer } from '../pitch/HeatLayer';
 import { Pitch, PITCH_ASPECT_RATIO } from '../pitch/Pitch';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 function Thumbnail({ match }: { match: MatchListItem }): ReactElement {
   const styles = useStyles();
-  const size = { width: useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 68 : 84 };
+  const size = { width: useIsNarrowScreen() ? 68 : 84 };
   if (match.indoor) {
     const hasHeartRate = match.avgHr !== null;
     return (
@@ -57,7 +56,7 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps): ReactElement {
   const t = useMatchText();
   const styles = useStyles();
-  const { heading, summary } = useMatchLabels(match);
+  const { heading, summary } = useMatchLabels(match, { omitsYear: true });
   const result = getResult(match, t);
   const descriptions = [
     heading,
@@ -83,8 +82,17 @@ export const MatchRow = memo(function MatchRow({
         </AppText>
         <View style={styles.result}>
           <AppText variant="bodyStrong">{result}</AppText>
-          {bestMetrics.length > 0 && <Icon name="trophy" size={16} color="warning" />}
           {showsSyncState && <Icon size={16} {...SYNC_STATE_ICONS[match.syncState]} />}
+          {bestMetrics.length > 0 && (
+            <View style={styles.best}>
+              <Icon name="trophy" size={14} color="warning" />
+              <AppText variant="captionStrong" color="warning">
+                {bestMetrics.length === 1
+                  ? t(`metricShort.${bestMetrics[0]}`)
+                  : t('list.bestCount', { count: bestMetrics.length })}
+              </AppText>
+            </View>
+          )}
         </View>
       </View>
       <View aria-hidden>
@@ -99,5 +107,6 @@ const useStyles = createThemedStyles(colors => ({
   thumbnail: { aspectRatio: PITCH_ASPECT_RATIO, borderRadius: spacing.sm },
   indoor: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
   texts: { flex: 1 },
+  best: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 }));

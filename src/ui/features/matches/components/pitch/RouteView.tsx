@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { MatchReport } from '@domain/report/matchReport';
-import type { Period } from '@domain/report/pitchView';
+import { isInPeriod, type Period } from '@domain/report/pitchView';
 import { buildRoute } from '@domain/report/route';
 import { AppText, Icon } from '@ui/shared/components';
 import { createThemedStyles, radii, spacing, useTheme } from '@ui/shared/theme';
@@ -28,10 +28,7 @@ export const RouteView = memo(function RouteView({
   const styles = useStyles();
   const { colors } = useTheme();
   const { lines, bounds } = buildRoute({
-    positions: report.positions.filter(
-      ([first]) =>
-        period === 'full' || first.t >= (report.halfTime?.endSec ?? 0) === (period === 'second'),
-    ),
+    positions: report.positions.filter(([first]) => isInPeriod(first.t, report.halfTime, period)),
   });
   const eastWestM = bounds.maxEastM - bounds.minEastM;
   const northSouthM = bounds.maxNorthM - bounds.minNorthM;
