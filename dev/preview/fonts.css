@@ -23,3 +23,8 @@
   font-family: 'MaterialDesignIcons';
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
+
+/* Phones do not hint glyphs, and hinting distorts Barlow on a display with a pixel ratio of 1. */
+* {
+  text-rendering: geometricPrecision;
+}

@@ -69,3 +69,22 @@ test('still enforces foreign keys after an export', async () => {
   await database.exportBytes();
   expect(await database.execute('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
 });
+
+test('accepts writes again once a persistent disk is no longer full', async () => {
+  const switches = createSwitches();
+  const database = await createDatabase({ switches, saveBytes: async () => {} });
+  const insertItem = () =>
+    database.runTransaction(transaction => transaction.execute('INSERT INTO items VALUES (1)'));
+  switches.updateState({ isDiskFull: true });
+  await expect(insertItem()).rejects.toThrow('disk is full');
+  switches.updateState({ isDiskFull: false });
+  await insertItem();
+  expect(await database.execute('SELECT * FROM items')).toEqual([{ value: 1 }]);
+});
+
+test('exports a file that another database can open', async () => {
+  const database = await createDatabase();
+  await database.execute('INSERT INTO items VALUES (1)');
+  const copy = await createDatabase({ initialBytes: await database.exportBytes() });
+  expect(await copy.execute('SELECT * FROM items')).toEqual([{ value: 1 }]);
+});

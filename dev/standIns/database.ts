@@ -44,14 +44,6 @@ export function createDatabaseStandIn(options: DatabaseOptions): DatabaseStandIn
   let isInTransaction = false;
   let isReadOnly = false;
 
-  function exportFile(sqlite: SqlJsDatabase): Uint8Array {
-    // `export` reopens the connection, which resets its pragmas.
-    const bytes = sqlite.export();
-    sqlite.run('PRAGMA foreign_keys = ON');
-    isReadOnly = false;
-    return bytes;
-  }
-
   function executeOnDisk<Row>(sqlite: SqlJsDatabase, sql: string, parameters: SqlValue[]): Row[] {
     if (isReadOnly !== switches.getState().isDiskFull) {
       isReadOnly = !isReadOnly;
@@ -73,7 +65,7 @@ export function createDatabaseStandIn(options: DatabaseOptions): DatabaseStandIn
       const rows = executeOnDisk<Row>(sqlite, sql, parameters);
       isInTransaction = sql === 'BEGIN' || (isInTransaction && !/^(COMMIT|ROLLBACK)$/.test(sql));
       if (saveBytes && !isInTransaction && !/^\s*SELECT\b/i.test(sql)) {
-        await saveBytes(exportFile(sqlite));
+        await saveBytes(sqlite.export());
       }
       return rows;
     },
@@ -81,12 +73,7 @@ export function createDatabaseStandIn(options: DatabaseOptions): DatabaseStandIn
 
   return {
     ...database,
-    async exportBytes() {
-      const sqlite = await opening;
-      do {
-        await database.execute('SELECT 1');
-      } while (isInTransaction);
-      return exportFile(sqlite);
-    },
+    // The empty transaction waits for any open one to end.
+    exportBytes: () => database.runTransaction(async () => (await opening).export()),
   };
 }

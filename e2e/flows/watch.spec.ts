@@ -60,7 +60,6 @@ test.describe('with a profile', () => {
     await expect(preview.watch).not.toContainText('Sent to your phone');
 
     await preview.setCondition('Storage full', false);
-    await preview.phone.getByRole('button', { name: 'Sync now' }).click();
     await expect(preview.watch).toContainText('Sent to your phone');
   });
 

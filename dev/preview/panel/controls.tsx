@@ -41,7 +41,7 @@ interface ChoiceProps<Value> {
   value: Value;
   isDisabled?: boolean;
   formatValue?(value: Value): string;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Choice<Value extends string | number>(props: ChoiceProps<Value>): ReactElement {
