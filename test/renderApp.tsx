@@ -1,4 +1,4 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import type { ProfileFields, Settings } from '@data/preferences/preferencesSlice';
 import { signInByEmail } from '@dev/devRoutes';
@@ -49,4 +49,9 @@ export async function deliverRecording(gateways: TestGateways, recording: Record
 
 async function waitForAcknowledgement(gateways: TestGateways) {
   await waitFor(() => expect(Object.keys(gateways.watch.link.getState().outbox)).toEqual([]));
+}
+
+/** Waits until exactly one enabled control has `role` and `name`, and presses it. */
+export async function pressButton(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }

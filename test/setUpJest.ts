@@ -14,6 +14,9 @@ const CHECKED_METHODS = ['error', 'warn'] as const;
 const unexpectedMessages: string[] = [];
 
 beforeEach(() => {
+  // The app's workers update the store on their own schedule, which no test can wrap in `act`.
+  // Tests wait for the result with `findBy` queries, and `act` still flushes where it is called.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   // With Reduce Motion the app starts no animation that could outlive a test.
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
   // A test that expects output calls jest.spyOn(console, method).mockImplementation().
