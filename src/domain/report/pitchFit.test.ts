@@ -51,6 +51,29 @@ test('a wrong position during the first seconds does not change the fit', () => 
   expect(fitTrack(shifted)).toMatchObject({ bearingDeg: 35, lengthM: fitTrack(track).lengthM });
 });
 
+test('futsal on a much larger pitch gets a football pitch', () => {
+  expect(fitTrack(createTrack(createShuttleLegs(0, 96)), { sport: 'futsal' }).lengthM).toBe(104);
+});
+
+test('two halves on adjacent pitches still get a pitch', () => {
+  const half = createTrack(createShuttleLegs(0, 90));
+  const secondHalf = half.map(point => ({ ...point, t: point.t + 1500, lon: point.lon + 0.001 }));
+
+  const pitch = fitTrack([...half, ...secondHalf], { pauses: [{ startSec: 1350, endSec: 1500 }] });
+
+  expect(pitch.widthM).toBeGreaterThan(78);
+});
+
+test('laps around the outside of a pitch have no pitch', () => {
+  const lap = [0, 90, 180, 270].map((courseDeg, index) => ({
+    seconds: index % 2 === 0 ? 60 : 40,
+    speedKmh: 7.2,
+    courseDeg,
+  }));
+
+  expect(fitTrack(createTrack([...lap, ...lap, ...lap]))).toBeNull();
+});
+
 test('a road run has no pitch', () => {
   expect(fitTrack(createTrack([{ seconds: 900, speedKmh: 11 }]))).toBeNull();
 });

@@ -3,6 +3,7 @@ import { RADIANS_PER_DEGREE, type Offset } from '../geo';
 import { clamp, getMedian, getQuantileRange, roundHalfUp } from '../math';
 import type { Interval, PitchAdjustment, Sport } from '../types';
 import { VENUE_RADIUS_M } from '../venue';
+import { createPitchProjection, PITCH_VIEW_BOX, type Point } from './pitchProjection';
 import type { Position } from './positions';
 
 interface PitchShape {
@@ -17,16 +18,19 @@ const PITCH_SHAPES: Record<Sport, PitchShape> = {
   futsal: { minLengthM: 30, maxLengthM: 44, widthRatio: 0.5 },
 };
 
+const UNLIMITED_SHAPE: PitchShape = { ...PITCH_SHAPES.football, maxLengthM: Infinity };
+
 /** The share of positions at each side that may lie off the pitch, such as fetching the ball. */
 const TAIL_FRACTION = 0.005;
 /** A player rarely reaches the lines, so the pitch is larger than the track. */
 const EXTENT_MARGIN = 1.08;
+const MIN_ON_PITCH_SHARE = 0.5;
 /** A goalkeeper's spread within a half is at most this share of the distance between halves. */
 const GOALKEEPER_SPREAD_RATIO = 0.2;
 
 /**
  * Fits the axis and extent of a pitch to the track.
- * Returns null when most of the track cannot be on one pitch, as with a road run.
+ * Returns null when most of the track cannot be on one pitch, as with a run on a road or a track.
  */
 export function fitPitch(
   positions: readonly Position[],
@@ -46,7 +50,23 @@ export function fitPitch(
   const axisRad =
     (halfTime && getGoalkeeperAxis(nearby, halfTime)) ??
     getPrincipalAxis(velocities.filter(sample => nearbyTimes.has(sample.t)));
-  return fitExtent(nearby, axisRad, PITCH_SHAPES[sport]);
+  // Futsal is sometimes played on a larger pitch. Two halves mark a match even when they lie
+  // further apart than one pitch allows, so that track gets a pitch of any size.
+  const fallbackShape = halfTime ? UNLIMITED_SHAPE : PITCH_SHAPES.football;
+  for (const shape of [PITCH_SHAPES[sport], fallbackShape]) {
+    const pitch = fitExtent(nearby, axisRad, shape);
+    if (
+      nearby.map(createPitchProjection(pitch)).filter(isOnPitch).length >=
+      nearby.length * MIN_ON_PITCH_SHARE
+    ) {
+      return pitch;
+    }
+  }
+  return null;
+}
+
+function isOnPitch({ x, y }: Point): boolean {
+  return x >= 0 && x <= PITCH_VIEW_BOX.width && y >= 0 && y <= PITCH_VIEW_BOX.height;
 }
 
 /** The bearing of the principal axis of the velocities. Most fast runs follow the pitch. */

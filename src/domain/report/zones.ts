@@ -5,10 +5,10 @@ import { getMaxHeartRate } from '../energyScore';
 import { EPSILON, KMH_PER_MS, roundHalfUp } from '../math';
 import { SPEED_THRESHOLDS } from '../thresholds';
 
-export const SPEED_ZONE_IDS = ['walking', 'jogging', 'running', 'highSpeed', 'sprinting'] as const;
+const SPEED_ZONE_IDS = ['walking', 'jogging', 'running', 'highSpeed', 'sprinting'] as const;
 export type SpeedZoneId = (typeof SPEED_ZONE_IDS)[number];
 
-export const HEART_RATE_ZONE_IDS = ['recovery', 'easy', 'moderate', 'hard', 'maximum'] as const;
+const HEART_RATE_ZONE_IDS = ['recovery', 'easy', 'moderate', 'hard', 'maximum'] as const;
 export type HeartRateZoneId = (typeof HEART_RATE_ZONE_IDS)[number];
 
 const JOGGING_KMH = 7;
