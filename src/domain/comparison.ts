@@ -48,21 +48,3 @@ export function compareMetric(
   const change = value === null || baseline === null ? null : roundHalfUp(value - baseline, 10);
   return { value, baseline, change };
 }
-
-/** Returns the newest earlier match of the same sport, or null for a first match. */
-export function findPreviousMatch<Candidate extends Pick<Match, 'sport' | 'startedAt'>>(
-  match: Pick<Match, 'sport' | 'startedAt'>,
-  candidates: readonly Candidate[],
-): Candidate | null {
-  const matchStartMs = Date.parse(match.startedAt);
-  let previous: Candidate | null = null;
-  let previousStartMs = -Infinity;
-  for (const candidate of candidates) {
-    const startMs = Date.parse(candidate.startedAt);
-    if (candidate.sport === match.sport && startMs < matchStartMs && startMs > previousStartMs) {
-      previous = candidate;
-      previousStartMs = startMs;
-    }
-  }
-  return previous;
-}

@@ -5,7 +5,7 @@ export const FORMAT_VERSION = 1;
 export const MAX_ELAPSED_SEC = 12 * 60 * 60;
 export const MAX_SAMPLE_COUNT = 200_000;
 export const MAX_UTC_OFFSET_MIN = 18 * 60;
-export const MAX_ACTIVE_KCAL = 50_000;
+const MAX_ACTIVE_KCAL = 50_000;
 
 /** The largest magnitude of each sample field. A scaled value fits a 32-bit integer. */
 export const SAMPLE_LIMITS = {
