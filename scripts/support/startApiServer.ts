@@ -28,9 +28,15 @@ export async function startApiServer(port: number): Promise<void> {
   if (!hasVirtualEnvironment()) {
     throw new Error(MISSING_PACKAGES_MESSAGE);
   }
+  // At the INFO level, the panel's polling of the mailbox would fill the terminal.
   const server = spawn(PYTHON_PATH, ['-m', 'dev.serve', '--port', String(port)], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: getDatabaseUrl(), PYTHONUNBUFFERED: '1' },
+    env: {
+      LOG_LEVEL: 'WARNING',
+      ...process.env,
+      DATABASE_URL: getDatabaseUrl(),
+      PYTHONUNBUFFERED: '1',
+    },
   });
   await once(server, 'spawn');
   process.on('exit', () => server.kill());

@@ -76,3 +76,16 @@ test('ignores a sign-in redirect', async () => {
   jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: FILE_URL });
   expect(await opening).toMatchObject([{ name: 'Cup final.fit' }]);
 });
+
+test('delivers each launch URL once across subscriptions', async () => {
+  const files = createFiles();
+  const waitForFiles = () => new Promise<InputFile[]>(resolve => files.onFilesOpened(resolve));
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(FILE_URL);
+  await waitForFiles();
+
+  const nextOpening = waitForFiles();
+  writeFileSync(`${PATH}.gpx`, BYTES);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(`${FILE_URL}.gpx`);
+  void waitForFiles();
+  expect(await nextOpening).toMatchObject([{ name: 'Cup final.fit.gpx' }]);
+});

@@ -65,13 +65,21 @@ export function createFilesGateway(createPath: CreateTemporaryPath): FilesGatewa
   }
 
   Linking.addEventListener('url', ({ url }) => void handleUrl(url));
-  let launchCheck: Promise<void> | undefined;
+  let lastLaunchUrl: string | null | undefined;
+
+  // Android can create a new activity, with a new launch URL, in a running JavaScript runtime.
+  async function checkLaunchUrl(): Promise<void> {
+    const url = await Linking.getInitialURL();
+    if (url !== lastLaunchUrl) {
+      lastLaunchUrl = url;
+      await handleUrl(url);
+    }
+  }
 
   return {
     pickFiles,
     onFilesOpened(listener) {
-      // Android knows the launch URL only once an activity exists, which is after the bundle loads.
-      launchCheck ??= Linking.getInitialURL().then(handleUrl);
+      void checkLaunchUrl();
       return openings.subscribe(listener);
     },
   };
