@@ -1,8 +1,9 @@
-import { maxIndex, pairs } from 'd3-array';
+import { ascending, greatest, range } from 'd3-array';
 
+import { getActiveIntervals } from '@domain/analysis/activeTime';
 import { clamp } from '@domain/math';
 import { MAX_BREAK_COUNT } from '@domain/trim';
-import type { Interval, Trim } from '@domain/types';
+import type { Interval, Recording, Trim } from '@domain/types';
 
 /** Ascending elapsed seconds: the start, the two ends of each break, and the end. */
 export type TrimHandles = readonly number[];
@@ -15,21 +16,22 @@ export function toHandles(trim: Trim | null, elapsedSec: number): TrimHandles {
   return [trim.startSec, ...trim.breaks.flatMap(gap => [gap.startSec, gap.endSec]), trim.endSec];
 }
 
-/** The intervals between consecutive handles alternate between kept and cut. */
-function listIntervals(handles: TrimHandles, kind: 'kept' | 'cut'): Interval[] {
-  return pairs(handles, (startSec, endSec) => ({ startSec, endSec })).filter(
-    (_, index) => index % 2 === (kind === 'kept' ? 0 : 1),
-  );
+/** Joins the first two times into an interval, then the next two, and so on. */
+function toIntervals(times: readonly number[]): Interval[] {
+  return range(0, times.length, 2).map(index => ({
+    startSec: times[index],
+    endSec: times[index + 1],
+  }));
 }
 
 export function toTrim(handles: TrimHandles): Trim {
-  const breaks = listIntervals(handles, 'cut');
+  const breaks = toIntervals(handles.slice(1, -1));
   return { startSec: handles[0], endSec: handles[handles.length - 1], breaks };
 }
 
 /** Everything that is removed: before the start, each break, and after the end. */
 export function listCutIntervals(handles: TrimHandles, elapsedSec: number): Interval[] {
-  return listIntervals([0, ...handles, elapsedSec], 'kept');
+  return toIntervals([0, ...handles, elapsedSec]);
 }
 
 /** Moves one handle as near to `timeSec` as its neighbours and the recording allow. */
@@ -48,21 +50,22 @@ export function moveHandle(
   return handles.map((time, at) => (at === index ? clamp(Math.round(timeSec), min, max) : time));
 }
 
-/** Inserts a break in the middle of the longest kept interval. Null when none can be added. */
-export function addBreak(handles: TrimHandles): TrimHandles | null {
-  const kept = listIntervals(handles, 'kept');
-  const index = maxIndex(kept, interval => interval.endSec - interval.startSec);
-  const { startSec, endSec } = kept[index];
+/** Inserts a break in the middle of the longest stretch of play. Null when none can be added. */
+export function addBreak(
+  handles: TrimHandles,
+  recording: Pick<Recording, 'elapsedSec' | 'pauses'>,
+): TrimHandles | null {
+  const trim = toTrim(handles);
+  const longest = greatest(
+    getActiveIntervals(recording, trim),
+    play => play.endSec - play.startSec,
+  );
+  if (!longest || trim.breaks.length >= MAX_BREAK_COUNT) return null;
+  const { startSec, endSec } = longest;
   const lengthSec = Math.min(NEW_BREAK_SEC, Math.floor((endSec - startSec) / 4));
-  if (kept.length > MAX_BREAK_COUNT || lengthSec < MIN_HANDLE_GAP_SEC) return null;
+  if (lengthSec < MIN_HANDLE_GAP_SEC) return null;
   const breakStartSec = Math.round((startSec + endSec - lengthSec) / 2);
-  const position = 2 * index + 1;
-  return [
-    ...handles.slice(0, position),
-    breakStartSec,
-    breakStartSec + lengthSec,
-    ...handles.slice(position),
-  ];
+  return [...handles, breakStartSec, breakStartSec + lengthSec].sort(ascending);
 }
 
 export function removeBreak(handles: TrimHandles, breakIndex: number): TrimHandles {

@@ -38,7 +38,9 @@ export function UnavailableScreen({
           ))}
         </Skeleton>
       )}
-      {state.status === 'failed' && <ErrorState message={state.message} onRetry={state.retry} />}
+      {state.status === 'failed' && (
+        <ErrorState title={state.title} message={state.message} onRetry={state.retry} />
+      )}
       {state.status === 'deleted' && (
         <EmptyState icon="delete-empty-outline" title={t('deleted.title')} body={t('deleted.body')}>
           <Button

@@ -20,22 +20,20 @@ export function useDateFormatter(): DateFormatter {
 export interface MatchLabels {
   /** The title, or the day of a match without one. */
   heading: string;
-  /** The sport and the duration, after the day if `heading` is a title. */
-  summary: string;
-  /** `summary` with the start time. */
+  /** The sport, start time and duration, after the day if `heading` is a title. */
   details: string;
 }
 
-/** Set `omitsYear` below a heading that names the year. */
-export function useMatchLabels(match: Match, { omitsYear = false } = {}): MatchLabels {
+export function useMatchLabels(match: Match): MatchLabels {
   const t = useMatchText();
-  const formatDate = useDateFormatter();
-  const day = (omitsYear ? formatMatchDate : formatDate)(match, 'day');
-  const leadingParts = [match.title !== null && day, t(`common:sport.${match.sport}`)];
-  const duration = formatMetric('durationSec', match.durationSec, t);
+  const day = useDateFormatter()(match, 'day');
   return {
     heading: match.title ?? day,
-    summary: joinDetails(...leadingParts, duration),
-    details: joinDetails(...leadingParts, formatMatchDate(match, 'time'), duration),
+    details: joinDetails(
+      match.title !== null && day,
+      t(`common:sport.${match.sport}`),
+      formatMatchDate(match, 'time'),
+      formatMetric('durationSec', match.durationSec, t),
+    ),
   };
 }

@@ -2,14 +2,24 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useDeferredValue } from 'react';
 
+import type { ErrorCode } from '@data/errors';
 import type { MatchDetail } from '@data/matches/matchQueries';
 import { useGetMatchQuery, useGetMatchRecordingQuery } from '@data/matches/matchesApi';
 import { buildMatchReport, type MatchReport } from '@domain/report/matchReport';
 import type { Gender, Match, Recording, Sport, Trim } from '@domain/types';
 import { getErrorMessage } from '@ui/shared/errors';
 
+import { useMatchText } from './useMatchText';
+
+/** Any other failure to load a recording is a failure to download it. */
+const UNREADABLE_CODES: unknown[] = [
+  'recording_corrupt',
+  'recording_too_new',
+  'storage_error',
+] satisfies ErrorCode[];
+
 export type PendingState =
-  { status: 'loading' } | { status: 'failed'; message: string; retry: () => void };
+  { status: 'loading' } | { status: 'failed'; title?: string; message: string; retry: () => void };
 
 export type UnavailableState = PendingState | { status: 'deleted' };
 
@@ -41,6 +51,7 @@ const getReport = weakMapMemoize(
 
 /** The recording of a match and the views calculated from it. */
 export function useTrackState(match: Match | null): TrackState {
+  const t = useMatchText();
   const { currentData, error, isFetching, refetch } = useGetMatchRecordingQuery(
     match?.id ?? skipToken,
   );
@@ -51,7 +62,10 @@ export function useTrackState(match: Match | null): TrackState {
     return { status: 'ready', recording, report };
   }
   if (error && !isFetching) {
-    return { status: 'failed', message: getErrorMessage(error), retry: refetch };
+    const title = t(
+      UNREADABLE_CODES.includes(error.code) ? 'recording.unreadable' : 'recording.notDownloaded',
+    );
+    return { status: 'failed', title, message: getErrorMessage(error), retry: refetch };
   }
   return { status: 'loading' };
 }

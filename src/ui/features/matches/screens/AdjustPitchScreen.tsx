@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { PitchAdjustment } from '@domain/types';
 import {
@@ -12,11 +12,11 @@ import {
   screenStyles,
 } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { spacing } from '@ui/shared/theme';
 
 import { PitchCanvas } from '../components/adjust/PitchCanvas';
 import { PitchControls } from '../components/adjust/PitchControls';
 import { EditorFooter } from '../components/EditorFooter';
+import { PinnedArea } from '../components/PinnedArea';
 import { UnavailableScreen } from '../components/UnavailableScreen';
 import { useAdjustPitchModel } from '../hooks/useAdjustPitchModel';
 import { useMatchWithTrackState, type MatchWithTrack } from '../hooks/useMatchState';
@@ -36,9 +36,9 @@ function PitchEditor({ source, currentPitch }: PitchEditorProps): ReactElement {
       header={<ScreenHeader title={t('adjust.title')} subtitle={t('adjust.subtitle')} />}
       footer={<EditorFooter {...model} onReset={model.reset} onSave={model.save} />}
     >
-      <View style={styles.canvas}>
+      <PinnedArea>
         <PitchCanvas {...model} report={source.report} sport={source.match.sport} />
-      </View>
+      </PinnedArea>
       <ScrollView contentContainerStyle={screenStyles.content}>
         <PitchControls {...model} />
         <AppText variant="caption" color="secondary">
@@ -67,7 +67,3 @@ export function AdjustPitchScreen({ route, navigation }: ScreenProps<'AdjustPitc
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  canvas: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});

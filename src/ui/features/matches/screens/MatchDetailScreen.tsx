@@ -63,7 +63,7 @@ function MatchReportView(model: ReadyMatchDetail): ReactElement {
           <MinuteChart minuteStats={model.minuteStats} halfTimeMinute={getHalfTimeMinute(track)} />
         </>
       )}
-      <HeartRateCard {...model} showsFigures={showsTrack} />
+      {(showsTrack || match.avgHr !== null) && <HeartRateCard {...model} showsTrack={showsTrack} />}
       <MatchScoreboardLinks matchId={match.id} />
       <MatchLinks match={match} />
       <MatchOptions {...model} />

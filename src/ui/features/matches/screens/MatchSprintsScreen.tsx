@@ -9,7 +9,6 @@ import {
   AppText,
   Button,
   EmptyState,
-  Pill,
   Screen,
   ScreenHeader,
   screenStyles,
@@ -20,6 +19,7 @@ import type { ScreenProps } from '@ui/shared/navigation';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
 
 import { formatMinute } from '../components/charts/axes';
+import { PinnedArea } from '../components/PinnedArea';
 import { SprintsView } from '../components/pitch/PitchViews';
 import { UnavailableScreen } from '../components/UnavailableScreen';
 import { useMatchWithTrackState, type MatchWithTrack } from '../hooks/useMatchState';
@@ -59,13 +59,17 @@ function SprintRow({ sprint, isFastest, isSelected, onPress }: SprintRowProps): 
       >
         {formatMinute(sprint.minute)}
       </AppText>
-      <View style={styles.fill}>
+      <View style={styles.speed}>
         <AppText variant="heading">{values.speed}</AppText>
-        <AppText variant="caption" color="secondary">
-          {values.extent}
-        </AppText>
+        {isFastest && (
+          <AppText variant="captionStrong" color="accent">
+            {t('sprints.fastest')}
+          </AppText>
+        )}
       </View>
-      {isFastest && <Pill icon="flash" label={t('sprints.fastest')} />}
+      <AppText color="secondary" align="right" style={styles.extent}>
+        {values.extent}
+      </AppText>
     </TouchableCard>
   );
 }
@@ -86,7 +90,7 @@ function SprintList({ match, report, effectivePitch }: MatchWithTrack): ReactEle
   return (
     <Screen hasOwnList header={<ScreenHeader title={t('sprints.title')} subtitle={subtitle} />}>
       {pitch && sprints.length > 0 && (
-        <View style={styles.pitch}>
+        <PinnedArea>
           <SprintsView
             report={report}
             sport={match.sport}
@@ -98,7 +102,7 @@ function SprintList({ match, report, effectivePitch }: MatchWithTrack): ReactEle
           <AppText variant="caption" color="secondary">
             {joinDetails(!effectivePitch && t('pitch.source.approximate'), t('sprints.hint'))}
           </AppText>
-        </View>
+        </PinnedArea>
       )}
       <FlatList
         data={sprints}
@@ -140,14 +144,9 @@ export function MatchSprintsScreen({ route }: ScreenProps<'MatchSprints'>): Reac
 }
 
 const useStyles = createThemedStyles(colors => ({
-  pitch: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
   list: { gap: 0 },
   row: {
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: spacing.sm,
@@ -156,5 +155,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: { borderColor: colors.warning, backgroundColor: colors.warningSoft },
   minute: { minWidth: 40 },
-  fill: { flex: 1 },
+  speed: { flexGrow: 1 },
+  extent: { flexShrink: 1 },
 }));

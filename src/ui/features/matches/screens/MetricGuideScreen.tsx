@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMetricValue, GPS_METRICS, type Metric } from '@domain/comparison';
 import {
+  calculateIndoorScore,
   calculateScoreParts,
   getMaxHeartRate,
   SCORE_TARGETS,
@@ -62,6 +63,7 @@ function MetricGuide({ match }: { match: Match }): ReactElement {
   const t = useMatchText();
   const { hsrKmh, sprintKmh } = thresholds.SPEED_THRESHOLDS[match.gender];
   const parts = calculateScoreParts(match);
+  const maxHeartRate = getMaxHeartRate(match.maxHr ?? 0);
   const values = {
     ...SCORE_TARGETS,
     hsrSpeed: formatSpeedKmh(hsrKmh),
@@ -73,7 +75,8 @@ function MetricGuide({ match }: { match: Match }): ReactElement {
     turnAngle: thresholds.DIRECTION_CHANGE_DEG,
     turnWindow: thresholds.DIRECTION_CHANGE_WINDOW_SEC,
     turnSpeed: thresholds.DIRECTION_CHANGE_MIN_SPEED_KMH,
-    maxHeartRate: getMaxHeartRate(match.maxHr ?? 0),
+    maxHeartRate,
+    maxIndoorScore: calculateIndoorScore(maxHeartRate, maxHeartRate),
   };
 
   function explainMetric(metric: Exclude<Metric, 'energyScore'>): ReactElement {
@@ -92,7 +95,10 @@ function MetricGuide({ match }: { match: Match }): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('guide.title')} subtitle={t(`guide.standard.${match.gender}`)} />
+        <ScreenHeader
+          title={t('guide.title')}
+          subtitle={match.indoor ? undefined : t(`guide.standard.${match.gender}`)}
+        />
       }
     >
       <Card style={styles.score}>
@@ -122,10 +128,15 @@ function MetricGuide({ match }: { match: Match }): ReactElement {
           ))}
         </RowGroup>
       )}
+
+      {!match.indoor && (
+        <>
+          <SectionTitle title={t('guide.running')} />
+          <RowGroup>{GPS_METRICS.map(explainMetric)}</RowGroup>
+        </>
+      )}
       <SectionTitle title={t('guide.body')} />
       <RowGroup>{BODY_METRICS.map(explainMetric)}</RowGroup>
-      <SectionTitle title={t(match.indoor ? 'guide.runningOutdoors' : 'guide.running')} />
-      <RowGroup>{GPS_METRICS.map(explainMetric)}</RowGroup>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import {
   AppText,
@@ -8,11 +9,13 @@ import {
   Divider,
   Screen,
   ScreenHeader,
+  screenStyles,
 } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { EditorFooter } from '../components/EditorFooter';
 import { FigureRow } from '../components/FigureRow';
+import { PinnedArea } from '../components/PinnedArea';
 import { TrimChart } from '../components/trim/TrimChart';
 import { TrimControls } from '../components/trim/TrimControls';
 import { UnavailableScreen } from '../components/UnavailableScreen';
@@ -24,6 +27,9 @@ import { readMetric } from '../metricFormat';
 const OUTDOOR_METRICS = ['energyScore', 'durationSec', 'distanceM', 'sprintCount'] as const;
 const INDOOR_METRICS = ['energyScore', 'durationSec', 'avgHr', 'activeKcal'] as const;
 
+/** From this height, at the default text size, the chart stays in view while the controls scroll. */
+const MIN_PINNING_HEIGHT = 700;
+
 function TrimEditor(source: MatchWithTrack): ReactElement {
   const t = useMatchText();
   const { match, recording } = source;
@@ -31,8 +37,23 @@ function TrimEditor(source: MatchWithTrack): ReactElement {
   const readings = (match.indoor ? INDOOR_METRICS : OUTDOOR_METRICS).map(metric =>
     readMetric(model.preview, match, metric, t),
   );
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= MIN_PINNING_HEIGHT;
+  const chartCard = (
+    <Card>
+      <TrimChart
+        recording={recording}
+        indoor={match.indoor}
+        handles={model.handles}
+        onMoveHandle={model.setHandleTime}
+      />
+      <Divider />
+      <FigureRow readings={readings} />
+    </Card>
+  );
   return (
     <Screen
+      hasOwnList
       header={<ScreenHeader title={t('trim.title')} subtitle={t('trim.subtitle')} />}
       footer={
         <>
@@ -47,20 +68,14 @@ function TrimEditor(source: MatchWithTrack): ReactElement {
         </>
       }
     >
-      <Card>
-        <TrimChart
-          recording={recording}
-          indoor={match.indoor}
-          handles={model.handles}
-          onMoveHandle={model.setHandleTime}
-        />
-        <Divider />
-        <FigureRow readings={readings} />
-      </Card>
-      <TrimControls {...model} elapsedSec={recording.elapsedSec} />
-      <AppText variant="caption" color="secondary">
-        {t('trim.note')}
-      </AppText>
+      {isPinned && <PinnedArea>{chartCard}</PinnedArea>}
+      <ScrollView contentContainerStyle={screenStyles.content}>
+        {!isPinned && chartCard}
+        <TrimControls {...model} recording={recording} />
+        <AppText variant="caption" color="secondary">
+          {t('trim.note')}
+        </AppText>
+      </ScrollView>
       <ConfirmSheet {...model.discardSheet} />
     </Screen>
   );

@@ -99,7 +99,7 @@ const detail = {
     same: 'Same as last match',
     firstMatch: 'First match',
     notComparable: 'No score to compare',
-    indoorBasis: 'From your heart rate, because GPS isn’t reliable under a roof.',
+    indoorBasis: 'From your heart rate alone, without distance or speed.',
     missing: {
       heartRate: 'An indoor score needs your heart rate, and none was recorded.',
       positions: 'An outdoor score needs GPS positions, and none was recorded.',
@@ -179,6 +179,7 @@ const detail = {
     value: '{{bpm}} bpm at {{time}}',
     gap: 'No reading at {{time}}',
     missing: 'No heart rate was recorded.',
+    waiting: 'The curve appears with the recording.',
     summary: 'Heart rate through the match. Average {{avgHr}}, peak {{maxHr}} beats per minute.',
   },
   options: {
@@ -280,7 +281,7 @@ const analysis = {
     },
     outdoorScore: 'How hard you played, from 0 to 100, in three parts.',
     indoorScore:
-      'Indoors, your score is your average heart rate as a share of {{maxHeartRate}} bpm, divided by 1.3. It reads lower than an outdoor score for the same effort.',
+      'Indoors, the score follows your average heart rate. A whole match at a maximum of {{maxHeartRate}} bpm would score {{maxIndoorScore}}.',
     partTitle: '{{part}} · {{weight}}% of the score',
     part: {
       workRate: 'The ground you cover. {{distancePerMinuteM}} m a minute earns full marks.',
@@ -290,7 +291,7 @@ const analysis = {
         'Accelerations, decelerations and direction changes together. {{agilityPerMinute}} a minute earn full marks.',
     },
     running: 'Running',
-    runningOutdoors: 'Running, outdoors only',
+
     body: 'Time and effort',
     metric: {
       durationSec: 'From Start to End, without pauses and anything you trimmed.',
@@ -376,7 +377,7 @@ const editors = {
       narrower: 'Narrower',
       wider: 'Wider',
     },
-    note: 'Line the pitch up once, and your other matches at this venue use it too. Your figures don’t change.',
+    note: 'The arrow points to the end that your report shows on the right. Your other matches at this venue use this pitch too, and no figure changes.',
     saved: 'Pitch saved for this venue',
     removed: 'Pitch adjustment removed',
   },
@@ -397,7 +398,10 @@ export const matches = {
   notMeasured: 'not measured',
   personalBest: 'Personal best',
   personalBestIn: 'Personal best: {{metric}}',
-  recordingUnavailable: 'The recording isn’t available yet',
+  recording: {
+    notDownloaded: 'The recording isn’t on this phone yet',
+    unreadable: 'The recording couldn’t be read',
+  },
   metric,
   metricShort: {
     ...metric,

@@ -12,7 +12,7 @@ import type { AdjustPitchModel } from '../../hooks/useAdjustPitchModel';
 import { useMatchText } from '../../hooks/useMatchText';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { getGestureTransform } from '../../pitchTransform';
-import { buildRoutePath } from '../pitch/linePaths';
+import { buildArrowheadsPath, buildLinesPath, buildRoutePath } from '../pitch/linePaths';
 import { buildMarkingsPath } from '../pitch/markings';
 
 const ASPECT_RATIO = 1.36;
@@ -49,12 +49,18 @@ export function PitchCanvas({
   const viewWidthM = Math.max(
     initialPitch.lengthM * 1.3,
     lengthM * 1.1,
-    widthM * 1.1 * ASPECT_RATIO,
+    widthM * 1.2 * ASPECT_RATIO,
   );
   const viewHeightM = viewWidthM / ASPECT_RATIO;
   const metresPerPoint = viewWidthM / canvasWidth;
   const toView = `rotate(${90 - initialPitch.bearingDeg}) translate(${-initialPitch.eastM} ${initialPitch.northM})`;
   const toPitch = `translate(${pitch.eastM} ${-pitch.northM}) rotate(${pitch.bearingDeg - 90})`;
+
+  const arrow = [-1, 1].map(side => ({
+    x: (side * lengthM) / 14,
+    y: -widthM / 2 - 10 * metresPerPoint,
+  }));
+  const arrowPath = buildLinesPath([arrow]) + buildArrowheadsPath([arrow], 7 * metresPerPoint);
 
   function recordTouches(event: GestureResponderEvent): void {
     previousTouches.current = readTouches(event);
@@ -99,7 +105,7 @@ export function PitchCanvas({
           />
           <Path
             transform={toPitch}
-            d={buildMarkingsPath(sport, lengthM, widthM)}
+            d={buildMarkingsPath(sport, lengthM, widthM) + arrowPath}
             fill="none"
             stroke={pitchColors.text}
             strokeWidth={1.75 * metresPerPoint}

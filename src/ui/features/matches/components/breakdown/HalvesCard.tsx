@@ -5,6 +5,7 @@ import { GPS_METRICS } from '@domain/comparison';
 import type { Halves } from '@domain/report/matchReport';
 import type { MatchFigures } from '@domain/types';
 import { AppText, Button, Card } from '@ui/shared/components';
+import { spacing } from '@ui/shared/theme';
 
 import { useMatchText } from '../../hooks/useMatchText';
 import { readComparableMetrics } from '../../metricFormat';
@@ -82,5 +83,5 @@ export function HalvesCard({ halves, indoor, onMarkHalfTime }: HalvesCardProps):
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -8 },
+  sides: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
 });

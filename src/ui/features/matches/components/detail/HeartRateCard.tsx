@@ -14,15 +14,18 @@ const METRICS = ['avgHr', 'maxHr', 'activeKcal'] as const;
 const CAPTION_HEIGHT = 21;
 
 interface HeartRateCardProps extends Pick<ReadyMatchDetail, 'match' | 'previousMatch' | 'track'> {
-  /** False when the same figures are the main tiles, as for an indoor match. */
-  showsFigures: boolean;
+  /**
+   * Whether the report has a pitch card, which reports a missing recording. Without one, the
+   * heart-rate figures are the main tiles.
+   */
+  showsTrack: boolean;
 }
 
 export function HeartRateCard({
   match,
   previousMatch,
   track,
-  showsFigures,
+  showsTrack,
 }: HeartRateCardProps): ReactElement {
   const t = useMatchText();
   const { avgHr, maxHr } = match;
@@ -32,6 +35,13 @@ export function HeartRateCard({
       return (
         <AppText variant="caption" color="secondary">
           {t('heartRate.missing')}
+        </AppText>
+      );
+    }
+    if (track.status === 'failed' && showsTrack) {
+      return (
+        <AppText variant="caption" color="secondary">
+          {t('heartRate.waiting')}
         </AppText>
       );
     }
@@ -55,7 +65,7 @@ export function HeartRateCard({
       <AppText role="heading" aria-level={2} variant="heading">
         {t('heartRate.title')}
       </AppText>
-      {showsFigures && (
+      {showsTrack && (
         <FigureRow readings={METRICS.map(metric => readMetric(match, previousMatch, metric, t))} />
       )}
       {renderCurve()}

@@ -95,6 +95,8 @@ export function PitchCard({
     return view === 'heatmap' ? <HeatmapView {...props} /> : <SprintsView {...props} />;
   }
 
+  if (track.status === 'failed') return <Card>{renderView()}</Card>;
+
   const showsPitch = report !== null && view !== 'route';
   const pitchSource = match.pitchAdjustment ? 'own' : effectivePitch ? 'venue' : 'approximate';
   return (
@@ -118,7 +120,7 @@ export function PitchCard({
             />
           ) : (
             <AppText variant="caption" color="secondary" style={styles.note}>
-              {t(isOffPitch ? 'pitch.offPitch' : 'pitch.wholeMatch')}
+              {report && t(isOffPitch ? 'pitch.offPitch' : 'pitch.wholeMatch')}
             </AppText>
           )}
           <PrivacyNote />

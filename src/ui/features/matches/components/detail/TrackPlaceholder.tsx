@@ -28,7 +28,7 @@ export function TrackPlaceholder({ state, size }: TrackPlaceholderProps): ReactE
     <View style={[styles.panel, styles.failure]}>
       <Icon name="cloud-download-outline" size={28} color="secondary" />
       <AppText variant="bodyStrong" align="center">
-        {t('recordingUnavailable')}
+        {state.title}
       </AppText>
       <AppText variant="caption" color="secondary" align="center">
         {state.message}

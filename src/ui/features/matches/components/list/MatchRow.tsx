@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { PersonalBestMetric } from '@data/matches/lifetimeStats';
 import type { MatchListItem } from '@data/matches/matchQueries';
 import { AppText, Icon, ScoreRing, TouchableCard } from '@ui/shared/components';
+import { formatMatchDate } from '@ui/shared/format';
 import { createThemedStyles, spacing } from '@ui/shared/theme';
 
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { useMatchLabels } from '../../hooks/useMatchLabels';
 import { useMatchText, type MatchText } from '../../hooks/useMatchText';
-import { formatMetric } from '../../metricFormat';
+import { formatMetric, joinDetails } from '../../metricFormat';
 import { SYNC_STATE_ICONS } from '../../syncStateIcons';
 import { HeatLayer } from '../pitch/HeatLayer';
 import { Pitch, PITCH_ASPECT_RATIO } from '../pitch/Pitch';
@@ -56,10 +56,16 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps): ReactElement {
   const t = useMatchText();
   const styles = useStyles();
-  const { heading, summary } = useMatchLabels(match, { omitsYear: true });
+  // The month heading above the row names the year.
+  const day = formatMatchDate(match, 'day');
+  const summary = joinDetails(
+    t(`common:sport.${match.sport}`),
+    formatMetric('durationSec', match.durationSec, t),
+  );
   const result = getResult(match, t);
   const descriptions = [
-    heading,
+    match.title,
+    day,
     summary,
     result,
     match.energyScore !== null && t('common:energyScoreValue', { score: match.energyScore }),
@@ -74,8 +80,13 @@ export const MatchRow = memo(function MatchRow({
     >
       <Thumbnail match={match} />
       <View style={styles.texts}>
+        {match.title !== null && (
+          <AppText variant="caption" color="secondary">
+            {day}
+          </AppText>
+        )}
         <AppText variant="heading" numberOfLines={2}>
-          {heading}
+          {match.title ?? day}
         </AppText>
         <AppText variant="caption" color="secondary">
           {summary}

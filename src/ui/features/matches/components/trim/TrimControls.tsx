@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Recording } from '@domain/types';
 import { AppText, Button, ChipGroup, IconButton, RowGroup } from '@ui/shared/components';
 import { formatClock } from '@ui/shared/format';
 import { spacing } from '@ui/shared/theme';
@@ -17,19 +18,19 @@ const STEPS = [
 ] as const;
 
 interface TrimControlsProps extends Pick<TrimModel, 'handles' | 'setHandles'> {
-  elapsedSec: number;
+  recording: Recording;
 }
 
-export function TrimControls({ handles, setHandles, elapsedSec }: TrimControlsProps): ReactElement {
+export function TrimControls({ handles, setHandles, recording }: TrimControlsProps): ReactElement {
   const t = useMatchText();
   const [stepSec, setStepSec] = useState(60);
-  const handlesWithNewBreak = addBreak(handles);
+  const handlesWithNewBreak = addBreak(handles, recording);
 
   function renderStepper(index: number, label: string, name = label): ReactElement {
     function createButton(direction: 'earlier' | 'later'): StepperButton {
       const isLater = direction === 'later';
       const timeSec = handles[index] + (isLater ? stepSec : -stepSec);
-      const moved = moveHandle(handles, index, timeSec, elapsedSec);
+      const moved = moveHandle(handles, index, timeSec, recording.elapsedSec);
       return {
         icon: isLater ? 'plus' : 'minus',
         label: t(`trim.${direction}`, { name }),
