@@ -78,7 +78,6 @@
                 <action android:name="com.google.android.gms.wearable.CAPABILITY_CHANGED" />
                 <data
                     android:host="*"
-                    android:path="/mezzala_watch"
                     android:scheme="wear" />
             </intent-filter>
         </service>
