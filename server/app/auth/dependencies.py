@@ -5,7 +5,8 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.auth.identity import IdentityVerifier
-from app.auth.sessions import SessionClaims, decode_token, validate_session
+from app.auth.sessions import validate_session
+from app.auth.tokens import SessionClaims, TokenPurpose, decode_token
 from app.dependencies import Database, get_resources
 from app.errors import UnauthorizedError
 
@@ -18,8 +19,9 @@ async def _authenticate_request(
     if credentials is None:
         raise UnauthorizedError
     resources = get_resources(request)
-    claims = decode_token(resources.settings, credentials.credentials)
-    await validate_session(database, claims, resources.clock())
+    now = resources.clock()
+    claims = decode_token(resources.settings, TokenPurpose.BEARER, credentials.credentials, now)
+    await validate_session(database, claims, now)
     return claims
 
 

@@ -4,8 +4,16 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
-from app.auth.sessions import SessionClaims, decode_token, validate_session
-from app.dependencies import Resources, get_resources
+from app.auth.dependencies import CurrentSession
+from app.auth.sessions import validate_session
+from app.auth.tokens import (
+    LIVE_TICKET_LIFETIME,
+    SessionClaims,
+    TokenPurpose,
+    decode_token,
+    encode_token,
+)
+from app.dependencies import AppSettings, Now, Resources, get_resources
 from app.error_handlers import is_database_unavailable
 from app.errors import ApiError, UnauthorizedError
 from app.live.hub import Signal, Subscription
@@ -13,15 +21,25 @@ from app.live.schemas import (
     AuthenticateMessage,
     CloseCode,
     HeartbeatMessage,
+    LiveTicket,
     NoticeMessage,
     ReadyMessage,
 )
 from app.notices.service import list_notices
 
-router = APIRouter()
+router = APIRouter(tags=["live"])
 
 AUTHENTICATION_TIMEOUT_SEC = 10
 HEARTBEAT_INTERVAL_SEC = 25
+
+
+@router.post("/live/ticket")
+async def create_live_ticket(
+    settings: AppSettings, session: CurrentSession, now: Now
+) -> LiveTicket:
+    """The ticket opens /live within 30 seconds and is valid for nothing else."""
+    expires_at = now + LIVE_TICKET_LIFETIME
+    return LiveTicket(ticket=encode_token(settings, TokenPurpose.LIVE_TICKET, session, expires_at))
 
 
 @router.websocket("/live")
@@ -33,10 +51,12 @@ async def stream_live_messages(socket: WebSocket) -> None:
 
 async def _serve_socket(socket: WebSocket, resources: Resources) -> CloseCode:
     try:
-        token = await _receive_token(socket)
-        if token is None:
+        ticket = await _receive_ticket(socket)
+        if ticket is None:
             return CloseCode.AUTHENTICATION_TIMEOUT
-        claims = decode_token(resources.settings, token)
+        claims = decode_token(
+            resources.settings, TokenPurpose.LIVE_TICKET, ticket, resources.clock()
+        )
         await resources.live_hub.wait_until_listening()
         # Subscribing before the session is validated leaves no gap for a missed revocation.
         with resources.live_hub.open_subscription(claims.account_id) as subscription:
@@ -57,10 +77,10 @@ async def _receive_frame(socket: WebSocket) -> str:
     return frame.get("text") or ""
 
 
-async def _receive_token(socket: WebSocket) -> str | None:
+async def _receive_ticket(socket: WebSocket) -> str | None:
     try:
         frame = await asyncio.wait_for(_receive_frame(socket), AUTHENTICATION_TIMEOUT_SEC)
-        return AuthenticateMessage.model_validate_json(frame).token
+        return AuthenticateMessage.model_validate_json(frame).ticket
     except TimeoutError:
         return None
     except ValidationError as error:

@@ -25,11 +25,15 @@ class TeamTopic(StrEnum):
     RANKINGS = "rankings"
 
 
+class LiveTicket(ApiSchema):
+    ticket: str
+
+
 class AuthenticateMessage(ApiSchema):
-    """The client's first and only message. A rejected token closes the socket with code 4401."""
+    """The client's first and only message. A rejected ticket closes the socket with code 4401."""
 
     type: Literal["authenticate"]
-    token: Annotated[str, StringConstraints(max_length=1024)]
+    ticket: Annotated[str, StringConstraints(max_length=1024)]
 
 
 class ReadyMessage(ApiSchema):
