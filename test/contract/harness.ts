@@ -38,18 +38,11 @@ export function createClient(backend: Backend, token: string | null = null): Api
   return { send: (method, url, body) => send({ method, url, body }), sendRequest: send };
 }
 
-/** Requests a sign-in code and waits for the mail, which the server sends after responding. */
+/** Requests a sign-in code and reads it from the development mailbox. */
 export async function requestCode(backend: Backend, email: string) {
-  const listCodes = async () =>
-    (await fetchMailbox(backend, email.trim().toLowerCase())).flatMap(({ code }) => code ?? []);
-  const previousCount = (await listCodes()).length;
   await createClient(backend).send('POST', '/auth/email/request', { email });
-  for (let attempt = 0; attempt < 400; attempt++) {
-    const codes = await listCodes();
-    if (codes.length > previousCount) return codes[codes.length - 1];
-    await new Promise(resolve => setTimeout(resolve, 25));
-  }
-  throw new Error(`No sign-in code was sent to ${email}`);
+  const messages = await fetchMailbox(backend, email.trim().toLowerCase());
+  return messages.flatMap(({ code }) => code ?? []).at(-1)!;
 }
 
 /** Opens a session, by default for a new account. A `profile` is stored on the account. */

@@ -17,4 +17,9 @@ const baseQuery: BaseQueryFn<HttpRequest, unknown, AppError> = async (request, a
 };
 
 /** The server's endpoints are injected by ./generated, which exports the result as `generatedApi`. */
-export const serverApi = createApi({ reducerPath: 'serverApi', baseQuery, endpoints: () => ({}) });
+export const serverApi = createApi({
+  reducerPath: 'serverApi',
+  baseQuery,
+  catchSchemaFailure: (): AppError => ({ code: 'invalid_response' }),
+  endpoints: () => ({}),
+});

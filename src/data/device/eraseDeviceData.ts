@@ -22,8 +22,9 @@ export async function eraseDeviceData(context: AppContext): Promise<void> {
     }
     dispatch(inboxProblemsChanged([]));
   });
-  // Deleted rows stay readable in the file's free pages until it is rebuilt.
+  // Deleted rows stay readable in free pages and in the write-ahead log until both are rewritten.
   await gateways.database.execute('VACUUM');
+  await gateways.database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
   await erasePreferences(context);
   dispatch(deviceDataErased());
 }

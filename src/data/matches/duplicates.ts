@@ -1,50 +1,50 @@
 import { analyzeRecording } from '@domain/analysis/analyzeRecording';
 import { isInitiallyIndoor } from '@domain/indoor';
 import { MAX_ELAPSED_SEC } from '@domain/recording/schema';
-import { isSameSession, transferEdits } from '@domain/sameSession';
+import { isSameSession, transferEdits, type SessionSpan } from '@domain/sameSession';
 import type { MatchSource, Recording } from '@domain/types';
 
 import type { SqlExecutor } from '../gateways/database';
-import { decodeRecording } from '../recordings/codec';
-import { findRecordingBytes } from '../recordings/recordingTable';
+import { readRecording } from '../recordings/recordingTable';
 import { toStoredFigures, type EditableFields, type MatchRecord } from './matchRecord';
-import { deleteMatchEverywhere, editMatch, findStoredMatch, type StoredMatch } from './matchTable';
+import { deleteMatchEverywhere, editMatch, getStoredMatch, type StoredMatch } from './matchTable';
 
-export interface SessionCopy {
+export interface SessionCopy extends SessionSpan {
   id: string;
   source: MatchSource;
-  startedAtMs: number;
-  elapsedSec: number;
 }
 
-export interface LoadedMatch {
+interface LoadedMatch {
   match: StoredMatch;
   recording: Recording;
 }
 
-/** The visible matches whose recording is of the same session as `recording`. */
+/** The visible matches whose recording is of the same session as `recording`, longest first. */
 export async function listSessionCopies(
   sql: SqlExecutor,
   recording: Recording,
 ): Promise<SessionCopy[]> {
   const startMs = Date.parse(recording.startedAt);
   const marginMs = MAX_ELAPSED_SEC * 1000;
-  const candidates = await sql.execute<SessionCopy>(
+  const candidates = await sql.execute<Omit<SessionCopy, 'startedAt'> & { startedAtMs: number }>(
     `SELECT id, source, recordings.started_at_ms AS startedAtMs, elapsed_sec AS elapsedSec
      FROM recordings CROSS JOIN visible_matches ON id = match_id
-     WHERE recordings.started_at_ms BETWEEN ? AND ? ORDER BY id`,
+     WHERE recordings.started_at_ms BETWEEN ? AND ? ORDER BY elapsed_sec DESC, id`,
     [startMs - marginMs, startMs + marginMs],
   );
-  return candidates.filter(({ startedAtMs, elapsedSec }) =>
-    isSameSession(recording, { startedAt: new Date(startedAtMs).toISOString(), elapsedSec }),
-  );
+  return candidates
+    .map(({ startedAtMs, ...copy }) => ({
+      ...copy,
+      startedAt: new Date(startedAtMs).toISOString(),
+    }))
+    .filter(copy => isSameSession(recording, copy));
 }
 
-export async function loadMatch(sql: SqlExecutor, matchId: string): Promise<LoadedMatch> {
-  const match = await findStoredMatch(sql, matchId);
-  const bytes = await findRecordingBytes(sql, matchId);
-  if (!match || !bytes) throw new Error(`Match ${matchId} or its recording is not stored`);
-  return { match, recording: decodeRecording(bytes) };
+async function loadMatch(sql: SqlExecutor, matchId: string): Promise<LoadedMatch> {
+  return {
+    match: await getStoredMatch(sql, matchId),
+    recording: await readRecording(sql, matchId),
+  };
 }
 
 function hasIndoorEdit({ indoor, figures }: MatchRecord): boolean {
@@ -89,13 +89,15 @@ export async function replaceMatch(
 
 /**
  * Merges a downloaded match with the copies of its session, and returns whether there were any.
- * A watch recording outranks an import, and of two imports the lower id stays. Every phone applies
- * this same order, so two phones cannot each delete the copy that the other keeps.
+ * A watch recording outranks an import, a longer import a shorter one, and then the lower id stays.
+ * Every phone applies this order, so two phones cannot each delete the copy that the other keeps.
  */
 export async function mergeDuplicates(sql: SqlExecutor, recording: Recording): Promise<boolean> {
   const copies = await listSessionCopies(sql, recording);
   const kept = copies.find(copy => copy.source === 'watch') ?? copies[0];
-  const removedCopies = copies.filter(copy => copy !== kept && copy.source === 'import');
+  const removedCopies = copies.filter(
+    copy => copy !== kept && copy.source === 'import' && isSameSession(kept, copy),
+  );
   for (const { id } of removedCopies) await replaceMatch(sql, id, kept.id);
   return removedCopies.length > 0;
 }

@@ -4,11 +4,10 @@ import type { Gender, MatchSettings, Trim } from '@domain/types';
 
 import type { AppContext } from '../context';
 import { DataError, hasErrorCode } from '../errors';
-import type { SqlExecutor } from '../gateways/database';
 import { loadRecording } from '../recordings/loadRecording';
 import { yieldToEventLoop } from '../workers/yieldToEventLoop';
 import { toStoredFigures } from './matchRecord';
-import { deleteMatchEverywhere, editMatch, findStoredMatch, type StoredMatch } from './matchTable';
+import { deleteMatchEverywhere, editMatch, findStoredMatch, getStoredMatch } from './matchTable';
 import { notifyMatchesChanged } from './notifyMatchesChanged';
 
 export interface MatchUpdate {
@@ -26,12 +25,6 @@ export interface RecalculationResult {
   recalculatedCount: number;
   /** Matches that keep their figures because their recording could not be read or downloaded. */
   skippedCount: number;
-}
-
-async function getStoredMatch(sql: SqlExecutor, matchId: string): Promise<StoredMatch> {
-  const match = await findStoredMatch(sql, matchId);
-  if (!match) throw new DataError('match_missing', `No match has id ${matchId}`);
-  return match;
 }
 
 export async function updateMatch(

@@ -1,3 +1,4 @@
+import { DataError } from '../errors';
 import type { SqlExecutor, SqlValue } from '../gateways/database';
 import { markThumbnailStale, markVenueThumbnailsStale } from '../recordings/recordingTable';
 import {
@@ -51,6 +52,12 @@ export async function findStoredMatch(
     revision: row.revision,
     isFromArchive: row.is_from_archive === 1,
   };
+}
+
+export async function getStoredMatch(sql: SqlExecutor, matchId: string): Promise<StoredMatch> {
+  const match = await findStoredMatch(sql, matchId);
+  if (!match) throw new DataError('match_missing', `No match has id ${matchId}`);
+  return match;
 }
 
 /** The values of `started_at_ms`, `settings`, `figures` and `minute_stats`. */

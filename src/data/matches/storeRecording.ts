@@ -7,7 +7,7 @@ import type { SqlExecutor } from '../gateways/database';
 import { selectSettings } from '../preferences/preferencesSlice';
 import { encodeRecording } from '../recordings/codec';
 import { insertRecording } from '../recordings/recordingTable';
-import { refreshThumbnail } from '../recordings/thumbnails';
+import { drawFirstThumbnail } from '../recordings/thumbnails';
 import { findLastAccount } from '../session/accountTable';
 import { listSessionCopies, replaceMatch, type SessionCopy } from './duplicates';
 import { toStoredFigures, type EditableFields } from './matchRecord';
@@ -59,7 +59,7 @@ function findDuplicate(
   return copies.find(
     copy =>
       copy.source === 'watch' &&
-      copy.startedAtMs === startedAtMs &&
+      Date.parse(copy.startedAt) === startedAtMs &&
       copy.elapsedSec === recording.elapsedSec,
   );
 }
@@ -122,7 +122,6 @@ async function storeInTransaction(
   });
   await insertRecording(sql, record, recording, encodeRecording({ ...recording, id }));
   for (const importedId of importedIds) await replaceMatch(sql, importedId, id);
-  await refreshThumbnail(sql, id, recording);
   return { status: importedIds.length > 0 ? 'replaced' : 'stored', matchId: id };
 }
 
@@ -137,6 +136,9 @@ export async function storeRecording(
   const result = await context.gateways.database.runTransaction(transaction =>
     storeInTransaction(context, transaction, input),
   );
-  if (result.status === 'stored' || result.status === 'replaced') notifyMatchesChanged(context);
+  if (result.status === 'stored' || result.status === 'replaced') {
+    await drawFirstThumbnail(context, result.matchId, input.recording);
+    notifyMatchesChanged(context);
+  }
   return result;
 }

@@ -2,6 +2,7 @@ import type { Match, PitchAdjustment, Recording } from '@domain/types';
 import { getVenue, isSameVenue, movePitchAdjustment, type Venue } from '@domain/venue';
 
 import type { SqlExecutor } from '../gateways/database';
+import { decodeRecording } from './codec';
 
 type PitchOwner = Pick<Match, 'id' | 'pitchAdjustment'>;
 
@@ -37,6 +38,13 @@ export async function findRecordingBytes(
     [matchId],
   );
   return row?.bytes ?? null;
+}
+
+/** Rejects unless the recording is on the phone. */
+export async function readRecording(sql: SqlExecutor, matchId: string): Promise<Recording> {
+  const bytes = await findRecordingBytes(sql, matchId);
+  if (bytes === null) throw new Error(`The recording of match ${matchId} is not stored`);
+  return decodeRecording(bytes);
 }
 
 async function findVenue(sql: SqlExecutor, matchId: string): Promise<Venue | null> {

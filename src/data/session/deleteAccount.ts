@@ -1,21 +1,28 @@
 import { sendSessionRequest } from '../api/sendSessionRequest';
 import type { AppContext } from '../context';
 import { eraseDeviceData } from '../device/eraseDeviceData';
-import { DataError, hasErrorCode, isTransientError } from '../errors';
+import { DataError, hasErrorCode, isTransientError, toAppError } from '../errors';
+import { createBackupClient, type BackupClient } from '../sync/backupClient';
+import { pullChanges } from '../sync/pullChanges';
 import { forgetDeletedAccount } from './session';
-import { selectAccountId, selectToken } from './sessionSlice';
+import { selectToken } from './sessionSlice';
 
 export interface AccountDeletion {
   erasesDeviceData: boolean;
 }
 
-/** Brings the whole backup to the phone, where the only copy will be. */
-async function downloadBackup({ workers }: AppContext): Promise<void> {
-  for (const worker of [workers.sync, workers.downloads]) {
-    const error = await worker.requestRun();
-    if (error && isTransientError(error)) {
-      throw new DataError(error.code, 'The backup could not be downloaded', error);
-    }
+/**
+ * Brings the whole backup to the phone, where the only copy will be. Rejects only when a retry could
+ * download more, so that a damaged backup does not block the deletion.
+ */
+async function downloadBackup(context: AppContext, client: BackupClient): Promise<void> {
+  const { sync, downloads } = context.workers;
+  const feedError = await sync
+    .interrupt(() => pullChanges(context, client))
+    .then(() => null, toAppError);
+  const error = feedError ?? (await downloads.requestRun());
+  if (error && (isTransientError(error) || error.code === 'storage_full')) {
+    throw new DataError(error.code, 'The backup could not be downloaded', error);
   }
 }
 
@@ -24,15 +31,18 @@ export async function deleteAccount(
   { erasesDeviceData }: AccountDeletion,
 ): Promise<void> {
   const token = selectToken(context.getState());
-  const accountId = selectAccountId(context.getState());
-  if (accountId === null) throw new DataError('signed_out', 'No account is signed in');
-  if (!erasesDeviceData) await downloadBackup(context);
+  const client = createBackupClient(context);
+  if (client === null) throw new DataError('signed_out', 'No account is signed in');
   try {
+    if (!erasesDeviceData) await downloadBackup(context, client);
     await sendSessionRequest(context, { method: 'DELETE', url: '/me' }, { token });
   } catch (error) {
-    // The response to an earlier request was lost, or another phone deleted the account.
-    if (!hasErrorCode(error, 'account_deleted')) throw error;
+    // `account_deleted`: an earlier response was lost, or another phone deleted the account.
+    if (!hasErrorCode(error, 'account_deleted')) {
+      void context.workers.sync.requestRun();
+      throw error;
+    }
   }
-  await forgetDeletedAccount(context, accountId);
+  await forgetDeletedAccount(context, client.accountId);
   if (erasesDeviceData) await eraseDeviceData(context);
 }

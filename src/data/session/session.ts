@@ -57,7 +57,7 @@ export async function startSession(
 ): Promise<void> {
   const { gateways, workers, dispatch } = context;
   await workers.sync.interrupt(async () => {
-    dispatch(sessionEnded({ status: 'signedOut' }));
+    if (selectToken(context.getState())) dispatch(sessionEnded({ status: 'signedOut' }));
     // The keychain holds one token, so this is the last chance to revoke the previous one.
     await revokeStoredToken(context).catch(() => gateways.tokenStorage.clearToken());
     await gateways.database.runTransaction(transaction =>

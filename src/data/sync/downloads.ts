@@ -6,7 +6,7 @@ import { findStoredMatch } from '../matches/matchTable';
 import { notifyMatchesChanged } from '../matches/notifyMatchesChanged';
 import { decodeRecording } from '../recordings/codec';
 import { insertRecording } from '../recordings/recordingTable';
-import { refreshThumbnail } from '../recordings/thumbnails';
+import { drawFirstThumbnail } from '../recordings/thumbnails';
 import { selectAccountId } from '../session/sessionSlice';
 import type { WorkerRun } from '../workers/worker';
 import { createBackupClient, type BackupClient } from './backupClient';
@@ -30,9 +30,9 @@ export async function downloadRecording(
     );
     if (pendingRows.length === 0) return false;
     await insertRecording(transaction, match.record, recording, bytes);
-    await refreshThumbnail(transaction, matchId, recording);
     return mergeDuplicates(transaction, recording);
   });
+  await drawFirstThumbnail(context, matchId, recording);
   if (hasMerged) {
     notifyMatchesChanged(context);
   } else {
@@ -54,6 +54,7 @@ async function downloadIfPending(
   if (rows.length === 0) return;
   try {
     await downloadRecording(context, client, matchId);
+    context.dispatch(downloadErrorChanged(null));
     // A screen may be showing the error of its own, earlier attempt.
     context.dispatch(localApi.util.invalidateTags([{ type: 'Recordings', id: matchId }]));
   } catch (error) {
@@ -79,7 +80,6 @@ export async function downloadPendingRecordings(
      ORDER BY failure_count, pending_downloads.started_at_ms DESC`,
     [client.accountId],
   );
-  context.dispatch(downloadErrorChanged(null));
   try {
     const errors = await processQueue(rows, ({ id }) => downloadIfPending(context, client, id));
     if (errors.length > 0) throw errors[0];

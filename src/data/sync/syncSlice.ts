@@ -8,7 +8,7 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** The error of the last finished run. */
   error: AppError | null;
-  /** The error of the last pass over the recordings that a restore has to download. */
+  /** Why a restore could not download a recording. The next download clears it. */
   downloadError: AppError | null;
   /** The account's profile, while it differs from the phone's and the player has not chosen. */
   conflictingProfile: ProfileFields | null;
