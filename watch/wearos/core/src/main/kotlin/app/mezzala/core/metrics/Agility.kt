@@ -37,8 +37,7 @@ internal fun VelocityCurve.detectDirectionChanges(): List<Double> = buildList {
         val unitNorth = northMs[tick] / speedMs[tick]
         val window = tick - 1 downTo maxOf(earliestTick, tick - DIRECTION_CHANGE_WINDOW_TICKS)
         val startTick = window.firstOrNull {
-            (unitEast * eastMs[it] + unitNorth * northMs[it]) / speedMs[it] <=
-                maxCosine
+            (unitEast * eastMs[it] + unitNorth * northMs[it]) / speedMs[it] <= maxCosine
         }
         if (startTick != null) {
             add(getTickTime(startTick))

@@ -33,8 +33,7 @@ internal fun VelocityCurve.detectSprints(thresholdKmh: Double): List<Double> {
     val efforts = detectEfforts(thresholdKmh)
     return efforts
         .filterIndexed { index, effort ->
-            index == 0 ||
-                effort.startSec - efforts[index - 1].endSec >= MIN_SPRINT_GAP_SEC - EPSILON
+            index == 0 || effort.startSec - efforts[index - 1].endSec >= MIN_SPRINT_GAP_SEC - EPSILON
         }
         .map { it.startSec }
 }

@@ -1,6 +1,7 @@
 package app.mezzala.core.screens
 
 import app.mezzala.core.metrics.MatchFigures
+import app.mezzala.core.metrics.MinuteStat
 import app.mezzala.core.metrics.Movement
 import app.mezzala.core.recording.roundHalfUp
 
@@ -33,7 +34,6 @@ internal fun createSummaryState(figures: MatchFigures, isLocationGranted: Boolea
             Figure(formatCount(figures.heartRate?.maxHr), "max bpm"),
             Figure(formatCount(figures.activeKcal?.roundHalfUp()?.toInt()), "kcal"),
         )
-    val longestMinuteM = figures.minuteStats.maxOf { it.distanceM }
     return SummaryState(
         score = figures.energyScore,
         scoreNote = when {
@@ -44,16 +44,15 @@ internal fun createSummaryState(figures: MatchFigures, isLocationGranted: Boolea
         },
         totals = if (figures.isIndoor) healthFigures else figures.movement.formatTotals(),
         details = if (figures.isIndoor) emptyList() else healthFigures + figures.movement.formatDetails(),
-        minuteBars = if (longestMinuteM >
-            0
-        ) {
-            figures.minuteStats.map { (it.distanceM / longestMinuteM).toFloat() }
-        } else {
-            emptyList()
-        },
+        minuteBars = figures.minuteStats.toBars(),
         playedText = "${formatDuration(figures.durationSec)} played",
         delivery = delivery,
     )
+}
+
+private fun List<MinuteStat>.toBars(): List<Float> {
+    val longestMinuteM = maxOf { it.distanceM }
+    return if (longestMinuteM > 0) map { (it.distanceM / longestMinuteM).toFloat() } else emptyList()
 }
 
 private fun Movement.formatTotals(): List<Figure> = listOf(

@@ -77,8 +77,7 @@ class TimeLimitsTest {
         watch.idle(3600)
 
         val wakeUpDelaysMs = watch.hardware.ongoingMatches.takeLast(2).map {
-            assertNotNull(it).wakeUpAtBootMs -
-                pausedAtBootMs
+            assertNotNull(it).wakeUpAtBootMs - pausedAtBootMs
         }
         assertEquals(listOf(3_600_000L, 10_800_000L), wakeUpDelaysMs)
     }
