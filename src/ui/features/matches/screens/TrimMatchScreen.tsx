@@ -73,6 +73,7 @@ function TrimEditor(source: MatchWithTrack): ReactElement {
         {!isPinned && chartCard}
         <TrimControls {...model} recording={recording} />
         <AppText variant="caption" color="secondary">
+          {recording.pauses.length > 0 && `${t('trim.pauseNote')} `}
           {t('trim.note')}
         </AppText>
       </ScrollView>

@@ -332,6 +332,7 @@ const editors = {
     trimmed: 'Trimmed',
     speedUnit: 'Speed in km/h',
     hint: 'Drag a handle',
+    paused: 'Paused at {{time}}',
     value: '{{value}} at {{time}}',
     speedSummary: 'Speed through the recording. The match runs from {{start}} to {{end}}.',
     heartRateSummary: 'Heart rate through the recording. The match runs from {{start}} to {{end}}.',
@@ -348,6 +349,7 @@ const editors = {
     breakEnd: '{{name}} ends',
     addBreak: 'Mark a break',
     removeBreak: 'Remove {{name}}',
+    pauseNote: 'Grey stretches are pauses, which never count.',
     note: 'Nothing is deleted. Reset brings back the whole recording at any time.',
     error: {
       tooShort: 'Keep at least {{seconds}} seconds of play.',

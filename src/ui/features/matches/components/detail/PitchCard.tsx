@@ -31,8 +31,7 @@ function PrivacyNote(): ReactElement {
   const isNarrow = useIsNarrowScreen();
   return (
     <View accessible role="img" aria-label={t('pitch.onlyYou')} style={styles.privacy}>
-      {' '}
-      <Icon name="lock" size={14} color="secondary" />{' '}
+      <Icon name="lock" size={14} color="secondary" />
       {!isNarrow && (
         <AppText variant="caption" color="secondary">
           {t('pitch.onlyYou')}

@@ -77,7 +77,11 @@ export function TrimChart({
 
   function getReadout(): string {
     if (touchedMinute === null) return t('trim.hint');
-    const time = formatClock(touchedMinute * 60);
+    const timeSec = touchedMinute * 60;
+    const time = formatClock(timeSec);
+    if (recording.pauses.some(pause => pause.startSec < timeSec && timeSec < pause.endSec)) {
+      return t('trim.paused', { time });
+    }
     const point = findNearestPoint(series, touchedMinute, elapsedMin / 100);
     return point ? t('trim.value', { value: formatMetric(metric, point[1], t), time }) : time;
   }
