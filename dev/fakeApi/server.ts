@@ -36,6 +36,8 @@ export class FakeServer {
   readonly accounts = new Map<string, Account>();
   /** Account ids by session token. */
   readonly sessions = new Map<string, string>();
+  /** Session tokens by socket ticket. The fake's tickets do not expire. */
+  readonly tickets = new Map<string, string>();
   readonly backups = new Map<string, Backup>();
   readonly mailbox: MailMessage[] = [];
   readonly listeners: ServerEvents = {
@@ -101,7 +103,7 @@ export class FakeServer {
     queueMicrotask(() => socket.onOpen());
     return {
       send: text => {
-        const { token } = JSON.parse(text);
+        const token = this.tickets.get(JSON.parse(text).ticket) ?? '';
         this.sockets.set(socket, token);
         const account = this.findAccount(token);
         if (!account) return this.closeRejectedSockets();

@@ -87,7 +87,7 @@ test('an admin’s team', async ({ device, page }) => {
   await device.setSwitches({ isOffline: true });
   await device.captureScreen('team-offline');
   await page.getByRole('radio', { name: 'Past' }).click();
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await device.captureScreen('team-offline-not-saved');
 });
 
@@ -151,4 +151,28 @@ test('a player’s scoreboards and rankings', async ({ device, page }) => {
   await page.getByRole('radio', { name: 'Teams' }).click();
   await expect(page.getByText(/Every team with two/)).toBeVisible();
   await device.captureScreen('rankings-teams');
+});
+
+test('loading, failure and lost access', async ({ device, page }) => {
+  const [admin, player] = [
+    await createPlayer(backend, 'Ana Duarte'),
+    await createPlayer(backend, 'Ben Adler'),
+  ];
+  const team = await createTeam(admin, [player]);
+  await signInAs(device, player);
+  await page.route(`${backend.apiUrl}/rankings*`, route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Simulated failure' } }),
+  );
+  await page.getByRole('tab', { name: 'Rankings' }).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await device.captureScreen('rankings-error');
+
+  await page.route(`${backend.apiUrl}/teams/*/scoreboards*`, () => undefined);
+  await openTeam(page, team.name, 'Scoreboards');
+  await device.captureScreen('team-loading');
+  await page.unrouteAll();
+
+  await admin.send('DELETE', `/teams/${team.id}`);
+  await expect(page.getByText('You’re no longer in this team')).toBeVisible();
+  await device.captureScreen('team-gone');
 });

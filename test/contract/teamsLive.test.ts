@@ -8,13 +8,14 @@ const connections = [];
 
 afterEach(() => connections.splice(0).forEach(connection => connection.close()));
 
-/** Connects with the app's own client. A rejected token appears as `{type: 'unauthorized'}`. */
-function connect(token) {
+/** Connects with the app's own client. A lost connection appears as `{type: 'interrupted'}`. */
+function connect(player) {
   const messages = [];
-  const connection = createLiveConnection(backend, token, {
+  const connection = createLiveConnection({
+    network: backend,
+    fetchTicket: async () => (await player.send('POST', '/live/ticket')).ticket,
     onMessage: message => messages.push(message),
     onInterrupted: () => messages.push({ type: 'interrupted' }),
-    onUnauthorized: () => messages.push({ type: 'unauthorized' }),
   });
   connections.push(connection);
   connection.reconnect();
@@ -36,13 +37,31 @@ async function setUpConnectedPlayer() {
     createPlayer(backend, 'Ben'),
   ]);
   const team = await createTeam(admin, [player]);
-  const waitForMessage = connect(player.token);
+  const waitForMessage = connect(player);
   await waitForMessage(hasType('ready'));
   return { admin, player, team, waitForMessage };
 }
 
-test('an unknown token is rejected', async () => {
-  expect(await connect('unknown')(() => true)).toEqual({ type: 'unauthorized' });
+test('a session token is not accepted as a ticket', async () => {
+  const { token } = await createPlayer(backend, 'Ben');
+
+  const closeCode = await new Promise(resolve => {
+    const socket = backend.openSocket(`${backend.apiUrl.replace(/^http/, 'ws')}/live`, {
+      onOpen: () => socket.send(JSON.stringify({ type: 'authenticate', ticket: token })),
+      onMessage: resolve,
+      onClose: resolve,
+    });
+  });
+
+  expect(closeCode).toBe(4401);
+});
+
+test('signing out ends the connection', async () => {
+  const { player, waitForMessage } = await setUpConnectedPlayer();
+
+  await player.send('POST', '/auth/sign-out');
+
+  expect(await waitForMessage(hasType('interrupted'))).toBeDefined();
 });
 
 test('a member hears which topic of the team changed', async () => {
@@ -68,7 +87,7 @@ test('a notice is repeated on a new connection until it is acknowledged', async 
   await postAnnouncement(admin, team, 'Bring bibs');
   const { notice } = await waitForMessage(hasType('notice'));
 
-  expect(await connect(player.token)(hasType('notice'))).toMatchObject({
+  expect(await connect(player)(hasType('notice'))).toMatchObject({
     notice: { id: notice.id, subject: 'Bring bibs' },
   });
   await player.send('DELETE', `/notices/${notice.id}`);

@@ -41,21 +41,3 @@ export function registerFeedRoutes(state: TeamState): void {
     state.publishChange(team, 'feed');
   });
 }
-
-export function registerNoticeRoutes(state: TeamState): void {
-  const { server } = state;
-
-  server.listeners.socketAuthenticated.push(accountId => {
-    for (const { userId, notice } of state.notices) {
-      if (userId === accountId) server.sendLiveMessage(userId, { type: 'notice', notice });
-    }
-  });
-  server.router.addRoute('GET', '/notices', ({ viewer }) =>
-    state.notices.filter(({ userId }) => userId === viewer.id).map(({ notice }) => notice),
-  );
-  server.router.addRoute('DELETE', '/notices/:id', ({ viewer, params }) => {
-    state.notices = state.notices.filter(
-      ({ userId, notice }) => userId !== viewer.id || notice.id !== params.id,
-    );
-  });
-}

@@ -1,5 +1,6 @@
 import type { FakeServer } from '../server';
-import { registerFeedRoutes, registerNoticeRoutes } from './feed';
+import { registerFeedRoutes } from './feed';
+import { registerLiveRoutes } from './live';
 import { registerRankingRoutes } from './rankings';
 import { registerScheduleRoutes } from './schedule';
 import { registerScoreboardRoutes } from './scoreboards';
@@ -11,7 +12,7 @@ export function registerTeamRoutes(server: FakeServer): void {
   const state = new TeamState(server);
   registerMembershipRoutes(state);
   registerFeedRoutes(state);
-  registerNoticeRoutes(state);
+  registerLiveRoutes(state);
   registerScheduleRoutes(state);
   registerScoreboardRoutes(state);
   registerRankingRoutes(state);

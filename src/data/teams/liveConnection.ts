@@ -6,19 +6,19 @@ import { liveMessageSchema } from './responseSchemas';
 
 export type LiveMessage = z.infer<typeof liveMessageSchema>;
 
-const UNAUTHORIZED_CLOSE_CODE = 4401;
 const FIRST_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const READY_TIMEOUT_MS = 10_000;
 /** The server sends a heartbeat every 25 s, so this allows for one that is lost. */
 const IDLE_TIMEOUT_MS = 60_000;
 
-export interface LiveHandlers {
+export interface LiveOptions {
+  network: Pick<NetworkGateway, 'apiUrl' | 'openSocket'>;
+  /** Called for each attempt, because a ticket expires within seconds. */
+  fetchTicket(): Promise<string>;
   onMessage(message: LiveMessage): void;
   /** Called once when a connection that was ready ends without `close` having been called. */
   onInterrupted(): void;
-  /** The server rejected the token. There is no further attempt. */
-  onUnauthorized(): void;
 }
 
 export interface LiveConnection {
@@ -26,6 +26,11 @@ export interface LiveConnection {
   reconnect(): void;
   /** Closes the socket and stops reconnecting until `reconnect` is called. */
   close(): void;
+}
+
+interface Attempt {
+  socket?: SocketConnection;
+  isReady?: boolean;
 }
 
 /** Returns null for a message that this version of the app does not know. */
@@ -38,16 +43,12 @@ function parseMessage(text: string): LiveMessage | null {
 }
 
 /** Keeps one authenticated socket to `/live` open, starting at the first `reconnect`. */
-export function createLiveConnection(
-  network: NetworkGateway,
-  token: string,
-  handlers: LiveHandlers,
-): LiveConnection {
-  let socket: SocketConnection | null = null;
+export function createLiveConnection({ network, ...options }: LiveOptions): LiveConnection {
+  /** A replaced attempt can still emit events, so each handler checks that its own is current. */
+  let currentAttempt: Attempt | null = null;
   /** The ready timeout, the idle timeout or the reconnect delay, whichever is running. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  let isReady = false;
 
   function restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -55,15 +56,14 @@ export function createLiveConnection(
   }
 
   function close(): void {
-    const closedSocket = socket;
+    const socket = currentAttempt?.socket;
     clearTimeout(timer);
-    socket = null;
-    isReady = false;
-    closedSocket?.close();
+    currentAttempt = null;
+    socket?.close();
   }
 
-  function handleFailure(): void {
-    const wasReady = isReady;
+  function handleFailure(attempt: Attempt): void {
+    if (attempt !== currentAttempt) return;
     close();
     const intervalMs = Math.min(
       FIRST_RECONNECT_DELAY_MS * 2 ** failureCount,
@@ -72,38 +72,40 @@ export function createLiveConnection(
     failureCount += 1;
     // The jitter keeps phones from reconnecting together after a server restart.
     restartTimer(connect, (intervalMs * (1 + Math.random())) / 2);
-    if (wasReady) handlers.onInterrupted();
+    if (attempt.isReady) options.onInterrupted();
   }
 
-  function handleText(text: string): void {
-    restartTimer(handleFailure, IDLE_TIMEOUT_MS);
+  function handleText(attempt: Attempt, text: string): void {
+    if (attempt !== currentAttempt) return;
+    restartTimer(() => handleFailure(attempt), IDLE_TIMEOUT_MS);
     const message = parseMessage(text);
     if (message?.type === 'ready') {
-      isReady = true;
+      attempt.isReady = true;
       failureCount = 0;
     }
-    if (message) handlers.onMessage(message);
+    if (message) options.onMessage(message);
   }
 
-  function handleClosure(code: number): void {
-    if (code !== UNAUTHORIZED_CLOSE_CODE) return handleFailure();
-    close();
-    handlers.onUnauthorized();
+  function openSocket(attempt: Attempt, ticket: string): void {
+    if (attempt !== currentAttempt) return;
+    const authentication: AuthenticateMessage = { type: 'authenticate', ticket };
+    restartTimer(() => handleFailure(attempt), READY_TIMEOUT_MS);
+    attempt.socket = network.openSocket(`${network.apiUrl.replace(/^http/, 'ws')}/live`, {
+      onOpen() {
+        if (attempt === currentAttempt) attempt.socket?.send(JSON.stringify(authentication));
+      },
+      onMessage: text => handleText(attempt, text),
+      onClose: () => handleFailure(attempt),
+    });
   }
 
   function connect(): void {
-    const authentication: AuthenticateMessage = { type: 'authenticate', token };
-    restartTimer(handleFailure, READY_TIMEOUT_MS);
-    // A replaced socket can still emit events, so each handler checks that it is the current one.
-    const opened: SocketConnection = network.openSocket(
-      `${network.apiUrl.replace(/^http/, 'ws')}/live`,
-      {
-        onOpen: () => socket === opened && opened.send(JSON.stringify(authentication)),
-        onMessage: text => socket === opened && handleText(text),
-        onClose: code => socket === opened && handleClosure(code),
-      },
-    );
-    socket = opened;
+    const attempt: Attempt = {};
+    currentAttempt = attempt;
+    options
+      .fetchTicket()
+      .then(ticket => openSocket(attempt, ticket))
+      .catch(() => handleFailure(attempt));
   }
 
   return {

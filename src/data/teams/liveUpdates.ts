@@ -1,5 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { parseResponse } from '../api/responseSchemas';
+import { sendSessionRequest } from '../api/sendSessionRequest';
 import {
   connectivityChanged,
   foregroundChanged,
@@ -9,6 +11,7 @@ import {
 import { addAppListener, getAppContext, type AppStore } from '../store';
 import { remoteMatchesChanged } from '../sync/syncSlice';
 import { createLiveConnection, type LiveMessage } from './liveConnection';
+import { liveTicketSchema } from './responseSchemas';
 import { getChangedTags, invalidateAllTopics, teamsApi } from './teamsApi';
 import { noticeReceived, teamAccessLost } from './teamsSlice';
 
@@ -38,13 +41,18 @@ function applyMessage(store: AppStore, message: LiveMessage): void {
 
 /** Applies the server's events to the store until the returned function is called. */
 export function startLiveUpdates(store: AppStore, token: string): () => void {
-  const { gateways } = getAppContext(store);
-  // The refetch finds out what happened: it fails as offline, or with a 401 that ends the session.
+  const context = getAppContext(store);
   const refetch = (): void => void store.dispatch(invalidateAllTopics());
-  const connection = createLiveConnection(gateways.network, token, {
+  const connection = createLiveConnection({
+    network: context.gateways.network,
+    async fetchTicket() {
+      const request = { method: 'POST', url: '/live/ticket' };
+      return parseResponse(liveTicketSchema, await sendSessionRequest(context, request, { token }))
+        .ticket;
+    },
     onMessage: message => applyMessage(store, message),
+    // The refetch finds out what happened: it fails as offline, or with a 401 that ends the session.
     onInterrupted: refetch,
-    onUnauthorized: refetch,
   });
 
   // The socket stays open in the background for as long as the system lets the app run. After a

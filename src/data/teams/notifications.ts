@@ -4,7 +4,7 @@ import type { GoingSession, Notice } from '../api/generated';
 import type { PushMessage, ScheduledMessage } from '../gateways/push';
 import type { AppThunk } from '../store';
 import { teamsApi } from './teamsApi';
-import { noticesDequeued, selectLocalState, selectPendingNotices } from './teamsSlice';
+import { noticesDequeued, noticeShown, selectLocalState, selectPendingNotices } from './teamsSlice';
 
 export const REMINDER_LEAD_HOURS = 2;
 
@@ -25,15 +25,12 @@ export function showPendingNotices(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { gateways }) => {
     const notices = selectPendingNotices(getState());
-    const { shownNoticeIds } = selectLocalState(getState());
     dispatch(noticesDequeued());
     for (const notice of notices) {
-      if (!shownNoticeIds.includes(notice.id)) {
-        await gateways.push.showLocal({
-          ...formatNotice(notice),
-          id: `${notice.kind}-${notice.id}`,
-          teamId: notice.teamId,
-        });
+      if (!selectLocalState(getState()).shownNoticeIds.includes(notice.id)) {
+        const id = `${notice.kind}-${notice.id}`;
+        await gateways.push.showLocal({ ...formatNotice(notice), id, teamId: notice.teamId });
+        dispatch(noticeShown(notice.id));
       }
       void dispatch(
         teamsApi.endpoints.acknowledgeNotice.initiate({ noticeId: notice.id }, { track: false }),

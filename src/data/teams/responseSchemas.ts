@@ -204,6 +204,10 @@ const notice = z.object({
   createdAt: instant,
 }) satisfies z.ZodType<Api.Notice>;
 
+export const liveTicketSchema = z.object({
+  ticket: z.string(),
+}) satisfies z.ZodType<Api.LiveTicket>;
+
 export const liveMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('heartbeat') }),

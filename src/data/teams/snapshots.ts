@@ -45,11 +45,17 @@ function takeSnapshot(
   const { endpointName, originalArgs } = meta.arg;
   const body = 'pages' in payload ? payload.pages[0] : payload;
   const { teamId = null, items = [] } = Array.isArray(body) ? { items: body } : body;
+  const key = getSnapshotKey(endpointName, originalArgs);
 
+  // Most matches are on no scoreboard. Keeping that for each would displace useful snapshots.
+  if (endpointName === 'listMatchScoreboards' && items.length === 0) {
+    store.dispatch(snapshotDiscarded(key));
+    return;
+  }
   if (endpointName === 'listTeams') discardFormerTeams(store, body as Team[]);
   store.dispatch(
     snapshotTaken({
-      key: getSnapshotKey(endpointName, originalArgs),
+      key,
       queryName: endpointName,
       teamId: originalArgs?.teamId ?? teamId,
       body,

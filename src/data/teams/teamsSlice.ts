@@ -78,7 +78,8 @@ export const teamsSlice = createSlice({
       state.snapshots = [payload, ...others].slice(0, MAX_SNAPSHOT_COUNT);
     },
     snapshotDiscarded(state, { payload: discardedKey }: PayloadAction<string>) {
-      state.snapshots = state.snapshots.filter(({ key }) => key !== discardedKey);
+      const index = state.snapshots.findIndex(({ key }) => key === discardedKey);
+      if (index >= 0) state.snapshots.splice(index, 1);
     },
     /** Also discards the snapshots that cover several teams, because they include this one. */
     teamAccessLost(state, { payload: lostTeamId }: PayloadAction<string>) {
@@ -102,13 +103,13 @@ export const teamsSlice = createSlice({
       state.local.joinLockedUntilMs = untilMs;
     },
     noticeReceived(state, { payload }: PayloadAction<Notice>) {
-      if (!state.pendingNotices.some(({ id }) => id === payload.id))
-        state.pendingNotices.push(payload);
+      state.pendingNotices.push(payload);
     },
     noticesDequeued(state) {
-      const ids = [...state.pendingNotices.map(({ id }) => id), ...state.local.shownNoticeIds];
-      state.local.shownNoticeIds = [...new Set(ids)].slice(0, MAX_SHOWN_NOTICE_COUNT);
       state.pendingNotices = [];
+    },
+    noticeShown({ local }, { payload: noticeId }: PayloadAction<string>) {
+      local.shownNoticeIds = [noticeId, ...local.shownNoticeIds].slice(0, MAX_SHOWN_NOTICE_COUNT);
     },
   },
   extraReducers: builder => {
@@ -133,6 +134,7 @@ export const {
   joinLocked,
   noticeReceived,
   noticesDequeued,
+  noticeShown,
 } = teamsSlice.actions;
 
 export const {

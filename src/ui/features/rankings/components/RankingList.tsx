@@ -112,7 +112,7 @@ const CARD_PADDING = 6;
 
 const useStyles = createThemedStyles(colors => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   ownEntries: { gap: spacing.xs, padding: CARD_PADDING },
   cell: {
     paddingHorizontal: CARD_PADDING,

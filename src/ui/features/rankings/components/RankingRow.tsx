@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatRank, RankBadge } from '@ui/features/teams';
 import { AppText, Avatar, ProgressBar } from '@ui/shared/components';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
+
+/** On a narrower screen the detail has a line of its own in every row. */
+const MIN_INLINE_DETAIL_WIDTH = 360;
 
 export interface RankingEntry {
   rank: number;
@@ -24,6 +27,7 @@ export interface RankingEntry {
 export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
   const { t } = useTranslation('rankings');
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { rank, name, label = name, detail, unit } = entry;
   const value = entry.value.toFixed(1);
   return (
@@ -41,7 +45,7 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
       <RankBadge rank={rank} />
       <Avatar name={name} />
       <View style={styles.middle}>
-        <View style={styles.titles}>
+        <View style={width >= MIN_INLINE_DETAIL_WIDTH && styles.titles}>
           <AppText variant="heading" numberOfLines={2} style={styles.name}>
             {label}
           </AppText>

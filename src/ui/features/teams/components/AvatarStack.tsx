@@ -12,7 +12,7 @@ export function AvatarStack({ players }: { players: Player[] }): ReactElement | 
     <View style={styles.stack}>
       {players.map(player => (
         <View key={player.userId} style={styles.ring}>
-          <Avatar name={player.displayName} size={28} />
+          <Avatar name={player.displayName} size={30} />
         </View>
       ))}
     </View>
@@ -20,6 +20,6 @@ export function AvatarStack({ players }: { players: Player[] }): ReactElement | 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  stack: { flexDirection: 'row', marginLeft: -2, paddingRight: 6 },
-  ring: { marginRight: -6, padding: 2, borderRadius: radii.round, backgroundColor: colors.surface },
+  stack: { flexDirection: 'row', marginLeft: -2, paddingRight: 5 },
+  ring: { marginRight: -5, padding: 2, borderRadius: radii.round, backgroundColor: colors.surface },
 }));

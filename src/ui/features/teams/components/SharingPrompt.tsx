@@ -15,6 +15,7 @@ import {
   SwitchRow,
   type IconName,
 } from '@ui/shared/components';
+import { useGateways } from '@ui/shared/gateways';
 import { spacing } from '@ui/shared/theme';
 
 import { useAction } from '../hooks/useAction';
@@ -44,14 +45,17 @@ function FieldList({
 /** Asks whether to share matches. Closing it counts as an answer that changes nothing. */
 export function SharingPrompt(): ReactElement {
   const { t } = useTranslation('teams');
+  const { push } = useGateways();
   const [updateSettings] = useUpdateSettingsMutation();
   const [shareAllMatches] = useShareAllMatchesMutation();
   const [includesPastMatches, setIncludesPastMatches] = useState(false);
   const [isDismissed, setIsDismissed] = useState(false);
   const action = useAction();
 
-  function saveAnswer(changes?: Partial<Settings>): Promise<unknown> {
-    return updateSettings({ ...changes, sharingPromptAnswered: true }).unwrap();
+  async function saveAnswer(changes?: Partial<Settings>): Promise<void> {
+    await updateSettings({ ...changes, sharingPromptAnswered: true }).unwrap();
+    // The first team is also the first reason for notifications. Asking now avoids two prompts at once.
+    await push.register();
   }
 
   async function accept(): Promise<void> {

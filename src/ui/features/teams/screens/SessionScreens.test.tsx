@@ -20,7 +20,7 @@ async function openSchedule(playerName, sessionFields) {
 }
 
 async function selectSessionOption(name) {
-  await pressButton(/Five-a-side/);
+  await pressButton(/Five-a-side.*Tomorrow/);
   await pressButton('Session options');
   await pressButton(name);
 }
@@ -62,7 +62,7 @@ describe('a new session', () => {
     await pressButton('Schedule session');
 
     expect(await screen.findByText('Give the session a title.')).toBeOnTheScreen();
-    expect(screen.getByText('That time has passed. Pick a later one.')).toBeOnTheScreen();
+    expect(screen.getByText('That time has passed. Pick a later day or time.')).toBeOnTheScreen();
   });
 
   test('an edited retry after a lost response leaves one session, with the edit', async () => {

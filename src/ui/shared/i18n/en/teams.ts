@@ -28,7 +28,7 @@ export const teams = {
   offline: {
     title: 'Offline',
     titleWithAge: 'Offline · updated {{age}}',
-    readOnly: 'Changes are off until you’re back online.',
+    readOnly: 'Read-only until you’re back online.',
     draftKept: 'Your draft stays on this phone until you’re back online.',
     notSavedTitle: 'You’re offline',
     notSavedBody: 'This isn’t saved on your phone yet. It loads when you’re back online.',
@@ -54,7 +54,7 @@ export const teams = {
   create: {
     title: 'Create a team',
     name: 'Team name',
-    namePlaceholder: 'Thursday Night Football',
+    namePlaceholder: 'e.g. Thursday Night Football',
     nameRequired: 'Give your team a name.',
     nameHint: 'Other teams see this name in the rankings.',
     submit: 'Create team',
@@ -77,8 +77,8 @@ export const teams = {
     lockedHours_other: 'about {{count}} hours',
   },
   sharing: {
-    title: 'Share your matches with your teams?',
-    intro: 'Shared matches put you on scoreboards and in rankings.',
+    title: 'Share your matches?',
+    intro: 'Shared matches put you on the scoreboards and rankings of all your teams.',
     sharedTitle: 'Teammates see',
     sharedBody:
       'Your name, the sport, date and duration, energy score, distance, top speed, sprints, high-speed running, accelerations, decelerations, direction changes, average and peak heart rate, and calories.',
@@ -227,7 +227,7 @@ export const teams = {
   },
   sessionForm: {
     name: 'Title',
-    namePlaceholder: 'Five-a-side',
+    namePlaceholder: 'e.g. Five-a-side',
     nameRequired: 'Give the session a title.',
     location: 'Location (optional)',
     locationPlaceholder: 'Where do you play?',
@@ -238,7 +238,7 @@ export const teams = {
     kickOffAt: 'Kick-off at {{time}}',
     hour: 'Hour',
     minute: 'Minute',
-    inPast: 'That time has passed. Pick a later one.',
+    inPast: 'That time has passed. Pick a later day or time.',
     skipped: 'The clocks go forward then. Pick another time.',
     repeat: 'Repeat weekly',
     repeatOff: 'Same day and time every week',

@@ -146,8 +146,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   disabled: { opacity: 0.3 },
   disc: {
-    width: 38,
-    height: 38,
+    width: 36,
+    height: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

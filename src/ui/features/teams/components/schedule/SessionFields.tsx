@@ -1,5 +1,5 @@
 import { addWeeks, format, parseISO } from 'date-fns';
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,6 +46,10 @@ export function SessionFields({ control, canRepeat }: SessionFieldsProps): React
   );
   const lastDay = laterDays.at(-1);
   const timeErrorCode = timeState.error?.message as 'inPast' | 'skipped' | undefined;
+  const timeError = timeErrorCode && t(`sessionForm.${timeErrorCode}`);
+
+  // Submitting focuses the first invalid field. This one can be off screen, so its sheet opens.
+  useImperativeHandle(time.ref, () => ({ focus: () => setIsPickingTime(true) }), []);
 
   return (
     <>
@@ -64,10 +68,7 @@ export function SessionFields({ control, canRepeat }: SessionFieldsProps): React
         label={t('sessionForm.location')}
         placeholder={t('sessionForm.locationPlaceholder')}
       />
-      <Field
-        label={t('sessionForm.when')}
-        error={timeErrorCode && t(`sessionForm.${timeErrorCode}`)}
-      >
+      <Field label={t('sessionForm.when')} error={timeError}>
         <Card style={styles.when}>
           <DateCalendar
             value={date.value}
@@ -137,6 +138,7 @@ export function SessionFields({ control, canRepeat }: SessionFieldsProps): React
       <TimeSheet
         isVisible={isPickingTime}
         value={time.value}
+        error={timeError}
         onChange={time.onChange}
         onClose={() => setIsPickingTime(false)}
       />

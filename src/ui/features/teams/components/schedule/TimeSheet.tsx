@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, BottomSheet, Button, Field, Touchable } from '@ui/shared/components';
+import { AppText, Banner, BottomSheet, Button, Field, Touchable } from '@ui/shared/components';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@ui/shared/theme';
 
 function listTwoDigitNumbers(count: number, step: number): string[] {
@@ -52,11 +52,12 @@ interface TimeSheetProps {
   isVisible: boolean;
   /** `HH:mm`. */
   value: string;
+  error?: string;
   onChange: (time: string) => void;
   onClose: () => void;
 }
 
-export function TimeSheet({ value, onChange, ...sheet }: TimeSheetProps): ReactElement {
+export function TimeSheet({ value, error, onChange, ...sheet }: TimeSheetProps): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
   const [hour, minute] = value.split(':');
   return (
@@ -73,6 +74,7 @@ export function TimeSheet({ value, onChange, ...sheet }: TimeSheetProps): ReactE
         value={minute}
         onChange={newMinute => onChange(`${hour}:${newMinute}`)}
       />
+      {error ? <Banner tone="danger" icon="alert-circle-outline" title={error} /> : null}
       <Button label={t('common:done')} onPress={sheet.onClose} />
     </BottomSheet>
   );

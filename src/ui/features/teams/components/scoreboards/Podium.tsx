@@ -9,7 +9,7 @@ import { pitchColors, radii, spacing } from '@ui/shared/theme';
 import { formatRank } from '../../format';
 
 /** By rank, so players who share a rank stand equally high. */
-const STEP_HEIGHTS = [96, 78, 66];
+const STEP_HEIGHTS = [108, 84, 66];
 const STRIPE_COUNT = 7;
 
 type RankedRow = ScoreboardRow & { rank: number };

@@ -57,7 +57,7 @@ function Row({ row: { rank, match }, isViewer, hasColumns, onPress }: RowProps):
       <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3} style={styles.rank}>
         {rank ?? MISSING_VALUE}
       </AppText>
-      <Avatar name={match.displayName} size={30} />
+      {hasColumns && <Avatar name={match.displayName} size={30} />}
       <View style={styles.name}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
@@ -97,15 +97,15 @@ export function ScoreTable({ rows, viewerId, onSelect }: ScoreTableProps): React
   const { t } = useTranslation('teams');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasColumns =
-    fontScale <= 1.1 && width >= MIN_TABLE_WIDTH && rows.some(({ match }) => !match.indoor);
+  const hasColumns = fontScale <= 1.1 && width >= MIN_TABLE_WIDTH;
+  const hasGpsFigures = rows.some(({ match }) => !match.indoor);
   return (
     <Card style={styles.table}>
       <View aria-hidden style={styles.header}>
         <AppText variant="label" color="secondary" style={styles.playerHeading}>
           {t('scoreboard.columns.player')}
         </AppText>
-        {[...(hasColumns ? FIGURE_COLUMNS : []), 'energy' as const].map(column => (
+        {[...(hasColumns && hasGpsFigures ? FIGURE_COLUMNS : []), 'energy' as const].map(column => (
           <AppText
             key={column}
             variant="label"
