@@ -1,6 +1,5 @@
+import { createEventQueue } from '@data/gateways/eventQueue';
 import type { FilesGateway, InputFile } from '@data/gateways/files';
-
-import { createEmitter } from './observable';
 
 export interface FilesStandIn extends FilesGateway {
   /** Simulates "Open with". */
@@ -12,6 +11,6 @@ export function createInputFile(name: string, bytes: Uint8Array): InputFile {
 }
 
 export function createFilesStandIn(pickFiles: FilesGateway['pickFiles']): FilesStandIn {
-  const openings = createEmitter<InputFile[]>();
-  return { pickFiles, onFilesOpened: openings.subscribe, openFiles: openings.emit };
+  const openings = createEventQueue<InputFile[]>();
+  return { pickFiles, onFilesOpened: openings.subscribe, openFiles: openings.publish };
 }

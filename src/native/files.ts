@@ -3,9 +3,9 @@ import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picke
 import { strToU8 } from 'fflate';
 import { Linking, Platform } from 'react-native';
 
+import { createEventQueue } from '@data/gateways/eventQueue';
 import type { FilesGateway, InputFile } from '@data/gateways/files';
 
-import { createEventQueue } from './eventQueue';
 import type { CreateTemporaryPath } from './temporaryFiles';
 
 const FILE_URL_PATTERN = /^(file|content):\/\//;

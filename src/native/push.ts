@@ -10,9 +10,8 @@ import notifee, {
 import { Platform } from 'react-native';
 
 import type { Clock } from '@data/gateways';
+import { createEventQueue } from '@data/gateways/eventQueue';
 import type { PushGateway, PushMessage } from '@data/gateways/push';
-
-import { createEventQueue } from './eventQueue';
 
 const CHANNEL_ID = 'team';
 /** iOS keeps at most 64 pending notifications and Android's notifee at most 50. */
