@@ -114,7 +114,7 @@ describe('a failing server', () => {
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask'] });
     await phone.sync();
     phone.network.clearFaults();
-    await jest.advanceTimersByTimeAsync(5 * 60_000);
+    jest.advanceTimersByTime(5 * 60_000);
     jest.useRealTimers();
     await waitFor(async () => expect((await readBackup(account)).matches).toHaveLength(1));
   });

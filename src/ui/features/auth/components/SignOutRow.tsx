@@ -31,7 +31,7 @@ export function SignOutRow(): ReactElement {
         isBusy={isLoading}
         title={t('account.signOutTitle')}
         body={t('account.signOutBody')}
-        confirmLabel={t('account.signOut')}
+        confirmLabel={t('account.signOutConfirm')}
         error={error && getErrorMessage(error)}
         onConfirm={confirmSignOut}
         onClose={() => setIsConfirming(false)}

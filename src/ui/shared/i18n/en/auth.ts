@@ -73,6 +73,7 @@ export const auth = {
     signedIn: 'Signed in',
     signInSubtitle: 'Back up your matches and join a team',
     signOut: 'Sign out',
+    signOutConfirm: 'Yes, sign out',
     signOutTitle: 'Sign out?',
     signOutBody: 'Your matches stay on this phone. Backup and teams stop until you sign in again.',
     unsent_one: '1 change isn’t backed up yet. It’s sent when you sign back in to this account.',
