@@ -1,10 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, renderApp } from '@test/renderApp';
 
 async function submitProfile(name: string, gender: string | null = 'Female') {
   fireEvent.changeText(await screen.findByLabelText('Your name'), name);

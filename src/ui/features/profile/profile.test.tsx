@@ -3,17 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_BANNER } from '@dev/standIns/adSlot';
 import { createTestGateways } from '@test/createTestGateways';
 import { createRecording, createRecordingId } from '@test/factories/recording';
-import { renderApp, type RenderAppOptions } from '@test/renderApp';
+import { pressButton, renderApp, type RenderAppOptions } from '@test/renderApp';
 
 async function openProfile(options?: RenderAppOptions) {
   const app = await renderApp(options);
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   await screen.findByText('Lifetime');
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveGender(gender: string) {

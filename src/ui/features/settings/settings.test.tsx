@@ -1,12 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createRecording } from '@test/factories/recording';
-import { deliverRecording, renderApp, type RenderAppOptions } from '@test/renderApp';
+import { deliverRecording, pressButton, renderApp, type RenderAppOptions } from '@test/renderApp';
 import { darkColors } from '@ui/shared/theme';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSettings(options?: RenderAppOptions) {
   const app = await renderApp(options);

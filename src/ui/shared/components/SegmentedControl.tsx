@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.half]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -51,11 +51,12 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', backgroundColor: colors.raised, borderRadius: radii.control },
   disabled: { opacity: 0.6 },
-  target: { flexGrow: 1, flexBasis: 0, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  half: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.control - 3,
   },
   selected: { backgroundColor: colors.accent },

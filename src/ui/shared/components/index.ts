@@ -1,4 +1,5 @@
 export * from './ActionSheet';
+export * from './AppIcon';
 export * from './AppText';
 export * from './Avatar';
 export * from './Banner';
@@ -26,5 +27,5 @@ export * from './SubTabs';
 export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
-export * from './choice';
 export * from './VisibilitySheet';
+export * from './choice';

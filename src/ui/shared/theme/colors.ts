@@ -73,6 +73,6 @@ export const pitchColors = {
 
 export const avatarColors = ['#047857', '#0E7490', '#B45309', '#BE185D', '#6D28D9', '#1D4ED8'];
 
-export const medalColors = ['#D97706', '#8593A8', '#B45309'];
+export const medalColors = ['#E0A800', '#8593A8', '#B45309'];
 
 export const white = '#FFFFFF';

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ListRow, RowGroup, Screen, ScreenHeader } from '@ui/shared/components';
+import { AppIcon, AppText, ListRow, RowGroup, Screen, ScreenHeader } from '@ui/shared/components';
 import { useGateways } from '@ui/shared/gateways';
 import { spacing } from '@ui/shared/theme';
-
-import { AppIcon } from '../components/AppIcon';
 
 const TOPICS = [
   { key: 'route', icon: 'lock' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { pitchColors } from '@ui/shared/theme';
+import { pitchColors } from '../theme';
 
 /** The mark of assets/icon.svg. */
 export function AppIcon({ size }: { size: number }): ReactElement {
