@@ -24,11 +24,6 @@ export function createSprintTrack(sprintCount: number) {
   return createTrack(legs.flat());
 }
 
-/** Presses the control on the frontmost screen, once it exists. */
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
-}
-
 export async function waitUntilLoaded() {
   await waitFor(() =>
     expect(screen.queryAllByRole('progressbar', { name: 'Loading' })).toEqual([]),
@@ -37,7 +32,7 @@ export async function waitUntilLoaded() {
 
 /** Opens Match Detail and waits for the views of the recording. The default is the newest match. */
 export async function openMatch(name: string | RegExp = MATCH_ROW) {
-  await press(name);
+  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
   await screen.findByText('Delete match');
   await waitUntilLoaded();
 }

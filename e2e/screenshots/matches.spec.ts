@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import type { RecordingOptions } from '@dev/demo/generateRecording';
 
@@ -179,4 +179,26 @@ test('a match that another phone deletes', async ({ device, openDevice, page }) 
   await pressButton(secondDevice.page, /^Delete$/);
   await expect(page.getByText('This match was deleted')).toBeVisible();
   await device.captureScreen('match-deleted');
+});
+
+test('a failing backup server', async ({ device, openDevice }) => {
+  const { email } = await device.signIn();
+  await device.deliverRecordings(generateRecording({ startedAt: '2025-05-10T13:00:00.000Z' }));
+  await expect(device.page.getByRole('button', { name: /Backed up$/ })).toBeVisible();
+
+  const secondDevice = await openDevice();
+  const { page } = secondDevice;
+  const failRequest = (route: Route) =>
+    route.fulfill({ status: 503, headers: { 'access-control-allow-origin': '*' } });
+  await page.route('**/matches/*/recording', failRequest);
+  await secondDevice.signIn({ email });
+  await openNewestMatch(page);
+  await expect(page.getByText('The recording isn’t on this phone yet')).toBeVisible();
+  await secondDevice.captureScreen('match-detail-not-downloaded');
+  await pressButton(page, 'Back');
+
+  await page.route('**/matches', failRequest);
+  await secondDevice.deliverRecordings(generateRecording({ seed: 2 }));
+  await expect(page.getByRole('button', { name: /Backup failed$/ })).toBeVisible();
+  await secondDevice.captureScreen('matches-backup-failed');
 });

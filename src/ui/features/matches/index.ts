@@ -1,5 +1,9 @@
 export { HeatLayer } from './components/pitch/HeatLayer';
 export { Pitch } from './components/pitch/Pitch';
+export { UnavailableScreen } from './components/UnavailableScreen';
+export { useMatchState, useTrackState, type TrackState } from './hooks/useMatchState';
+export { useMatchText } from './hooks/useMatchText';
+export { formatMetric, joinDetails, readMetric } from './metricFormat';
 export { AdjustPitchScreen } from './screens/AdjustPitchScreen';
 export { CompareScreen } from './screens/CompareScreen';
 export { EditMatchScreen } from './screens/EditMatchScreen';

@@ -41,8 +41,14 @@ export function Stepper({ label, value, buttons }: StepperProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexGrow: 1 },
   buttons: { flexDirection: 'row', gap: 6 },
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createRecordingOn, openMatch, press, renderMatchDetail } from '@test/matchScreens';
-import { deliverRecording } from '@test/renderApp';
+import { createRecordingOn, openMatch, renderMatchDetail } from '@test/matchScreens';
+import { deliverRecording, pressButton } from '@test/renderApp';
 
 async function openEditor() {
-  await press('Adjust pitch');
+  await pressButton('Adjust pitch');
   await screen.findByTestId('pitch-canvas');
 }
 
@@ -22,10 +22,10 @@ function readSize(): number[] {
 test('a saved pitch is no longer approximate and opens as it was saved', async () => {
   await renderEditor();
   const [length, width] = readSize();
-  await press('Longer');
-  await press('Narrower');
+  await pressButton('Longer');
+  await pressButton('Narrower');
 
-  await press('Save');
+  await pressButton('Save');
 
   await screen.findByText('Pitch adjusted by you');
   await openEditor();
@@ -34,11 +34,11 @@ test('a saved pitch is no longer approximate and opens as it was saved', async (
 
 test('a later match at the venue reuses the adjustment', async () => {
   const { gateways } = await renderEditor();
-  await press('Longer');
+  await pressButton('Longer');
   const adjustedSize = readSize();
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText('Pitch adjusted by you');
-  await press('Back');
+  await pressButton('Back');
 
   await deliverRecording(gateways, createRecordingOn(10));
   await openMatch(/^Sat 10 Oct/);
@@ -50,13 +50,13 @@ test('a later match at the venue reuses the adjustment', async () => {
 
 test('saving after Reset makes the pitch approximate again', async () => {
   await renderEditor();
-  await press('Move left');
-  await press('Save');
+  await pressButton('Move left');
+  await pressButton('Save');
   await screen.findByText('Pitch adjusted by you');
   await openEditor();
 
-  await press('Reset');
-  await press('Save');
+  await pressButton('Reset');
+  await pressButton('Save');
 
   expect(await screen.findByText('Approximate pitch')).toBeVisible();
 });
@@ -76,9 +76,9 @@ test('pinching scales the pitch', async () => {
 
 test('leaving with an unsaved adjustment asks first', async () => {
   await renderEditor();
-  await press('Turn clockwise');
+  await pressButton('Turn clockwise');
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRecordingOn, createSprintTrack, press, renderMatchDetail } from '@test/matchScreens';
+import { createRecordingOn, createSprintTrack, renderMatchDetail } from '@test/matchScreens';
+import { pressButton } from '@test/renderApp';
 
 const RECORDINGS = [
   createRecordingOn(3, { trackPoints: createSprintTrack(2) }),
@@ -10,7 +11,7 @@ const RECORDINGS = [
 
 async function openComparison(recordings = RECORDINGS) {
   await renderMatchDetail(recordings);
-  await press('Compare');
+  await pressButton('Compare');
 }
 
 test('starts with the previous match of the same sport', async () => {
@@ -23,7 +24,7 @@ test('starts with the previous match of the same sport', async () => {
 test('swapping reverses every change', async () => {
   await openComparison();
 
-  await press('Swap the matches');
+  await pressButton('Swap the matches');
 
   expect(await screen.findByLabelText('Sprints. 3 Oct: 2. 10 Oct: 7.')).toHaveTextContent(/−5/);
   expect(screen.getByText('−7')).toBeVisible();
@@ -31,9 +32,9 @@ test('swapping reverses every change', async () => {
 
 test('any match can be picked, and an indoor one has no GPS metrics', async () => {
   await openComparison();
-  await press(/^Change the second match/);
+  await pressButton(/^Change the second match/);
 
-  await press(/Tue 6 Oct/, 'radio');
+  await pressButton(/Tue 6 Oct/, 'radio');
 
   expect(await screen.findByLabelText('Sprints. 10 Oct: 7. 6 Oct: not measured.')).toBeVisible();
   expect(screen.getByText('Indoor estimate')).toBeVisible();
@@ -41,9 +42,9 @@ test('any match can be picked, and an indoor one has no GPS metrics', async () =
 
 test('picking the match of the other side swaps the sides', async () => {
   await openComparison();
-  await press(/^Change the first match/);
+  await pressButton(/^Change the first match/);
 
-  await press(/Sat 3 Oct/, 'radio');
+  await pressButton(/Sat 3 Oct/, 'radio');
 
   expect(await screen.findByLabelText('Sprints. 3 Oct: 2. 10 Oct: 7.')).toBeVisible();
 });

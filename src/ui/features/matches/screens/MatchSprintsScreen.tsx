@@ -67,9 +67,7 @@ function SprintRow({ sprint, isFastest, isSelected, onPress }: SprintRowProps): 
           </AppText>
         )}
       </View>
-      <AppText color="secondary" align="right" style={styles.extent}>
-        {values.extent}
-      </AppText>
+      <AppText color="secondary">{values.extent}</AppText>
     </TouchableCard>
   );
 }
@@ -147,6 +145,9 @@ const useStyles = createThemedStyles(colors => ({
   list: { gap: 0 },
   row: {
     minHeight: 56,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: spacing.sm,
@@ -156,5 +157,4 @@ const useStyles = createThemedStyles(colors => ({
   selected: { borderColor: colors.warning, backgroundColor: colors.warningSoft },
   minute: { minWidth: 40 },
   speed: { flexGrow: 1 },
-  extent: { flexShrink: 1 },
 }));

@@ -4,14 +4,8 @@ import { FlatList, RefreshControl } from 'react-native';
 import { createFakeApi } from '@dev/fakeApi';
 import { createTestGateways } from '@test/createTestGateways';
 import { createRecording } from '@test/factories/recording';
-import {
-  createRecordingOn,
-  createSprintTrack,
-  MATCH_ROW,
-  press,
-  tapChart,
-} from '@test/matchScreens';
-import { deliverRecording, renderApp } from '@test/renderApp';
+import { createRecordingOn, createSprintTrack, MATCH_ROW, tapChart } from '@test/matchScreens';
+import { deliverRecording, pressButton, renderApp } from '@test/renderApp';
 
 function listRowLabels(): string[] {
   return screen
@@ -153,7 +147,7 @@ describe('syncing', () => {
   test('the sync button asks the watch for matches', async () => {
     const fetchTransfers = await renderAndSpyOnTransfers();
 
-    await press('Sync now');
+    await pressButton('Sync now');
 
     await screen.findByText('Sync finished');
     expect(fetchTransfers).toHaveBeenCalled();
@@ -188,7 +182,7 @@ describe('problems with the watch', () => {
     await renderApp({ switches: { isWatchAppMissing: true } });
     await screen.findByText('Mezzala isn’t on your watch yet');
 
-    await press('Install');
+    await pressButton('Install');
 
     expect(await screen.findByText('Put Mezzala on your watch')).toBeVisible();
   });
@@ -196,12 +190,12 @@ describe('problems with the watch', () => {
   test('a corrupt file is reported, and discarded only after a confirmation', async () => {
     const { gateways } = await renderApp();
     act(() => gateways.watch.deliverFile('broken.json', '{"formatVersion":1,'));
-    await press('Review');
+    await pressButton('Review');
     await screen.findByText('Damaged recording');
 
-    await press('Discard');
+    await pressButton('Discard');
     expect(await gateways.watch.listInboxFiles()).toEqual(['broken.json']);
-    await press('Discard recording');
+    await pressButton('Discard recording');
 
     await screen.findByText('All sorted');
     expect(await gateways.watch.listInboxFiles()).toEqual([]);
@@ -212,7 +206,7 @@ describe('problems with the watch', () => {
     const text = JSON.stringify({ ...createRecording(), formatVersion: 2 });
     act(() => gateways.watch.deliverFile('newer.json', text));
 
-    await press('Review');
+    await pressButton('Review');
 
     expect(await screen.findByText('Update Mezzala')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
@@ -223,12 +217,12 @@ describe('problems with the watch', () => {
     await screen.findByText('Start a session from your watch');
     gateways.switches.updateState({ isDiskFull: true });
     act(() => gateways.watch.deliverRecording(createRecording()));
-    await press('Review');
+    await pressButton('Review');
     await screen.findByText('Your phone is full');
 
     gateways.switches.updateState({ isDiskFull: false });
-    await press('Try again');
-    await press('Back to Matches');
+    await pressButton('Try again');
+    await pressButton('Back to Matches');
 
     expect(await screen.findByRole('button', { name: MATCH_ROW })).toBeVisible();
   });

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createRecording } from '@test/factories/recording';
-import { getGroupText, press, renderMatchDetail } from '@test/matchScreens';
+import { getGroupText, renderMatchDetail } from '@test/matchScreens';
+import { pressButton } from '@test/renderApp';
 
 async function openTrim() {
-  await press(/Trim/);
+  await pressButton(/Trim/);
   await screen.findByRole('button', { name: 'Mark a break' });
 }
 
@@ -15,7 +16,7 @@ async function renderTrim(recording = createRecording()) {
 }
 
 async function saveAndReadDuration(expected: string) {
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText(`Football · ${expected}`);
   return getGroupText('Duration');
 }
@@ -34,7 +35,7 @@ function dragChart(fromX: number, toX: number) {
 test('previews the figures before anything is saved', async () => {
   await renderTrim();
 
-  await press('Start later');
+  await pressButton('Start later');
 
   await waitFor(() => expect(getGroupText('Duration')).toBe('Duration|19|min|−1 min'));
   expect(getGroupText('Sprints')).toBe('Sprints|19|−1');
@@ -42,8 +43,8 @@ test('previews the figures before anything is saved', async () => {
 
 test('saving a later start changes the figures and the start time', async () => {
   await renderTrim();
-  await press('5 min', 'radio');
-  await press('Start later');
+  await pressButton('5 min', 'radio');
+  await pressButton('Start later');
 
   expect(await saveAndReadDuration('15:05 · 15 min')).toBe('Duration|15|min');
   expect(getGroupText('Sprints')).toBe('Sprints|15');
@@ -51,7 +52,7 @@ test('saving a later start changes the figures and the start time', async () => 
 
 test('a marked break is not counted and becomes half-time', async () => {
   await renderTrim();
-  await press('Mark a break');
+  await pressButton('Mark a break');
 
   expect(await saveAndReadDuration('15:00 · 15 min')).toBe('Duration|15|min');
   expect(await screen.findByRole('radio', { name: '2nd half' })).toBeVisible();
@@ -59,11 +60,11 @@ test('a marked break is not counted and becomes half-time', async () => {
 
 test('Reset restores the whole recording', async () => {
   await renderTrim();
-  await press('End earlier');
+  await pressButton('End earlier');
   await saveAndReadDuration('15:00 · 19 min');
   await openTrim();
 
-  await press('Reset');
+  await pressButton('Reset');
 
   expect(await saveAndReadDuration('15:00 · 20 min')).toBe('Duration|20|min');
   expect(screen.queryByText('Trimmed')).toBeNull();
@@ -95,20 +96,20 @@ test('an indoor match is trimmed on its heart rate', async () => {
 
 test('leaving with an unsaved trim asks first, and discarding stores nothing', async () => {
   await renderTrim();
-  await press('Start later');
+  await pressButton('Start later');
 
-  await press('Back');
-  await press('Discard');
+  await pressButton('Back');
+  await pressButton('Discard');
 
   expect(await screen.findByText('Football · 15:00 · 20 min')).toBeVisible();
 });
 
 test('a failed save keeps the draft', async () => {
   const { gateways } = await renderTrim();
-  await press('Start later');
+  await pressButton('Start later');
   gateways.switches.updateState({ isDiskFull: true });
 
-  await press('Save');
+  await pressButton('Save');
 
   await screen.findByText(/storage is full/);
   expect(screen.getByLabelText('Start')).toHaveTextContent(/1:00/);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRecording, createTrack } from '@test/factories/recording';
-import { getGroupText, press, renderMatchDetail } from '@test/matchScreens';
+import { getGroupText, renderMatchDetail } from '@test/matchScreens';
+import { pressButton } from '@test/renderApp';
 
 describe('halves and zones', () => {
   const slowerSecondHalf = createRecording({
@@ -15,7 +16,7 @@ describe('halves and zones', () => {
 
   async function openBreakdown(recording = slowerSecondHalf) {
     await renderMatchDetail([recording]);
-    await press(/Halves and zones/);
+    await pressButton(/Halves and zones/);
     await screen.findByText('First half against second');
   }
 
@@ -39,7 +40,7 @@ describe('halves and zones', () => {
   test('a match without a half-time pause leads to Trim', async () => {
     await openBreakdown(createRecording());
 
-    await press('Mark half-time');
+    await pressButton('Mark half-time');
 
     expect(await screen.findByRole('button', { name: 'Mark a break' })).toBeVisible();
   });
@@ -54,10 +55,10 @@ describe('halves and zones', () => {
 
 test('selecting a sprint in the list highlights it on the pitch', async () => {
   await renderMatchDetail([createRecording({ elapsedSec: 180 })]);
-  await press(/Every sprint/);
+  await pressButton(/Every sprint/);
   const firstPath = (await screen.findByTestId('sprints-selected')).props.d;
 
-  await press(/^Minute 3, 27.0 km\/h/, 'radio');
+  await pressButton(/^Minute 3, 27.0 km\/h/, 'radio');
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Minute 3/);
   expect(screen.getByTestId('sprints-selected').props.d).not.toBe(firstPath);
@@ -69,7 +70,7 @@ test.each([
 ] as const)('the guide states the thresholds of a %s match', async (gender, sprint, hsr) => {
   await renderMatchDetail([createRecording({ gender })]);
 
-  await press(/How it’s measured/);
+  await pressButton(/How it’s measured/);
 
   await screen.findByText('Running');
   expect(getGroupText('Sprints')).toContain(`above ${sprint} km/h`);

@@ -6,8 +6,8 @@ import { signIn } from '@test/contract/harness';
 import { uploadMatch } from '@test/contract/uploadMatch';
 import { createRecording } from '@test/factories/recording';
 import { createFakeClock } from '@test/fakes/clock';
-import { MATCH_ROW, openMatch, press, renderMatchDetail } from '@test/matchScreens';
-import { renderApp } from '@test/renderApp';
+import { MATCH_ROW, openMatch, renderMatchDetail } from '@test/matchScreens';
+import { pressButton, renderApp } from '@test/renderApp';
 
 const EMAIL = 'sam@example.com';
 
@@ -19,9 +19,9 @@ describe('visibility', () => {
   test('starts as private and can be changed', async () => {
     await renderMatchDetail([createRecording()]);
     expect(screen.getByRole('button', { name: /Who can see it/ })).toHaveTextContent(/Only me/);
-    await press(/Who can see it/);
+    await pressButton(/Who can see it/);
 
-    await press(/My teams/, 'radio');
+    await pressButton(/My teams/, 'radio');
 
     await waitFor(() =>
       expect(screen.getByRole('button', { name: /Who can see it/ })).toHaveTextContent(/My teams/),
@@ -37,8 +37,8 @@ describe('visibility', () => {
     await screen.findByText('Backed up');
     act(() => gateways.switches.updateState({ isOffline: true }));
 
-    await press(/Who can see it/);
-    await press(/Only me/, 'radio');
+    await pressButton(/Who can see it/);
+    await pressButton(/Only me/, 'radio');
 
     await screen.findByText('Teammates can still see this match');
     act(() => gateways.switches.updateState({ isOffline: false }));
@@ -49,7 +49,7 @@ describe('visibility', () => {
     const { gateways } = await renderMatchDetail([createRecording()]);
     gateways.switches.updateState({ isDiskFull: true });
 
-    await press(/Played indoors/, 'switch');
+    await pressButton(/Played indoors/, 'switch');
 
     await screen.findByText(/storage is full/);
     expect(screen.getByRole('switch', { name: /Played indoors/ })).not.toBeChecked();
@@ -59,19 +59,19 @@ describe('visibility', () => {
 describe('deleting', () => {
   test('Cancel keeps the match', async () => {
     await renderMatchDetail([createRecording()]);
-    await press(/Delete match/);
+    await pressButton(/Delete match/);
 
-    await press('Cancel');
-    await press('Back');
+    await pressButton('Cancel');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: MATCH_ROW })).toBeVisible();
   });
 
   test('confirming removes the match from the list', async () => {
     await renderMatchDetail([createRecording()]);
-    await press(/Delete match/);
+    await pressButton(/Delete match/);
 
-    await press('Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByText('Start a session from your watch')).toBeVisible();
   });
@@ -79,9 +79,9 @@ describe('deleting', () => {
   test('a failure is shown in the confirmation', async () => {
     const { gateways } = await renderMatchDetail([createRecording()]);
     gateways.switches.updateState({ isDiskFull: true });
-    await press(/Delete match/);
+    await pressButton(/Delete match/);
 
-    await press('Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByText(/storage is full/)).toBeVisible();
     expect(screen.getByText('Delete this match?')).toBeVisible();
@@ -97,7 +97,7 @@ describe('deleting', () => {
     await act(() => otherPhone.send('DELETE', `/matches/${recording.id}`));
 
     await screen.findByText('This match was deleted');
-    await press('Back to Matches');
+    await pressButton('Back to Matches');
     expect(await screen.findByText('Start a session from your watch')).toBeVisible();
   });
 });
@@ -119,7 +119,7 @@ test('a restored match shows its figures without its recording, and Retry fetche
   expect(screen.getByText('The recording isn’t on this phone yet')).toBeVisible();
 
   canDownload = true;
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText(/^Heatmap\./)).toBeVisible();
 });
@@ -127,18 +127,18 @@ test('a restored match shows its figures without its recording, and Retry fetche
 describe('title and sport', () => {
   async function openForm() {
     await renderMatchDetail([createRecording()]);
-    await press(/Title and sport/);
+    await pressButton(/Title and sport/);
     return screen.findByLabelText('Title');
   }
 
   test('a saved title and sport show in the report and in the list', async () => {
     fireEvent.changeText(await openForm(), '  Cup <final> & 🏆 ');
-    await press('Futsal', 'radio');
+    await pressButton('Futsal', 'radio');
 
-    await press('Save');
+    await pressButton('Save');
 
     await screen.findByRole('heading', { name: 'Cup <final> & 🏆' });
-    await press('Back');
+    await pressButton('Back');
     expect(
       await screen.findByRole('button', { name: /^Cup <final> & 🏆, Sat 10 Oct, Futsal/ }),
     ).toBeVisible();
@@ -154,8 +154,8 @@ describe('title and sport', () => {
     fireEvent.changeText(await openForm(), 'Derby');
     await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
 
-    await press('Back');
-    await press('Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Derby');
   });

@@ -133,7 +133,7 @@ const detail = {
       own: 'Pitch adjusted by you',
       venue: 'Your pitch at this venue',
     },
-    turned: '2nd half turned, so play runs one way',
+    turned: '2nd half turned to play one way',
     notTurned: '2nd half shown as played',
     undoTurn: 'Undo',
     turn: 'Turn it',

@@ -159,10 +159,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
 
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  note: { flex: 1 },
+  note: { flexGrow: 1, flexShrink: 1 },
   divider: { marginTop: spacing.sm },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
