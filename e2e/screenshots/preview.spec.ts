@@ -8,6 +8,7 @@ test('the preview with its panel', async ({ page }) => {
   await page.screenshot({ path: getScreenshotPath('preview-first-run') });
 
   await preview.pressPanelButton('Load demo season');
+  await expect(preview.matchRows.first()).toBeVisible();
   await preview.playMatch();
   await page.screenshot({ path: getScreenshotPath('preview-live') });
 

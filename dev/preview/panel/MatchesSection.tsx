@@ -5,10 +5,11 @@ import { SEASON_MATCH_COUNT } from '@dev/demo/season';
 
 import type { PreviewDevice } from '../phone/previewDevice';
 import { Glyph, Section } from './controls';
-import { useTask } from './hooks';
+import { useObservable, useTask } from './hooks';
 
 export function MatchesSection({ device }: { device: PreviewDevice }): ReactElement {
   const { isBusy, errorMessage, runTask } = useTask();
+  const queuedCount = Object.keys(useObservable(device.gateways.watch.link).outbox).length;
 
   async function deliverFiles(files: File[]): Promise<void> {
     for (const file of files) {
@@ -27,7 +28,11 @@ export function MatchesSection({ device }: { device: PreviewDevice }): ReactElem
       >
         <Glyph name="soccer" /> Load demo season
       </button>
-      <p className="hint">Skips onboarding and adds {SEASON_MATCH_COUNT} matches.</p>
+      <p className="hint" role="status">
+        {queuedCount > 0
+          ? `Matches on their way to the phone: ${queuedCount}`
+          : `Skips onboarding and adds ${SEASON_MATCH_COUNT} matches.`}
+      </p>
       <label className="button">
         <Glyph name="tray-arrow-down" /> Deliver a recording file
         <input

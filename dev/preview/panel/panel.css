@@ -57,7 +57,7 @@ main {
   max-height: calc(100vh - 60px);
   border: 10px solid #1e293b;
   border-radius: 48px;
-  background: var(--surface);
+  background: #1e293b;
 }
 .panel {
   flex: 0 1 660px;

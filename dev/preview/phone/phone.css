@@ -3,6 +3,7 @@
   --inset-top: 47px;
   --inset-bottom: 34px;
   color-scheme: light dark;
+  background: Canvas;
 }
 
 /* The safe area of the smallest phones, which have a home button. */
