@@ -6,7 +6,17 @@ from pydantic import AfterValidator, EmailStr, StringConstraints
 from app.accounts.schemas import Account
 from app.schemas import ApiSchema, SixDigitCode, Trimmed
 
-EmailAddress = Annotated[EmailStr, Trimmed, AfterValidator(str.lower)]
+
+def _reject_encoded_word(address: str) -> str:
+    """Mail libraries decode RFC 2047 encoded words, which would turn it into another address."""
+    if "=?" in address:
+        raise ValueError("email must not contain '=?'")
+    return address
+
+
+EmailAddress = Annotated[
+    EmailStr, Trimmed, AfterValidator(str.lower), AfterValidator(_reject_encoded_word)
+]
 
 
 class IdentityProvider(StrEnum):

@@ -18,10 +18,14 @@ _TEAMS = """
                 'id', id,
                 'title', title,
                 'startsAt', starts_at,
-                'viewerAnswer',
-                (SELECT answer FROM rsvp WHERE session_id = id AND user_id = :viewer_id)
+                'viewerAnswer', own.answer,
+                'viewerWaitingPosition', CASE WHEN own.is_waiting THEN (
+                    SELECT count(*) FROM rsvp
+                    WHERE session_id = id AND is_waiting AND sequence_number <= own.sequence_number
+                ) END
             )
             FROM team_session
+            LEFT JOIN rsvp AS own ON own.session_id = id AND own.user_id = :viewer_id
             WHERE team_id = team.id AND starts_at > :now AND NOT cancelled
             ORDER BY starts_at, id
             LIMIT 1

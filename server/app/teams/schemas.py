@@ -38,6 +38,7 @@ class NextSession(ApiSchema):
     title: str
     starts_at: Instant
     viewer_answer: Answer | None
+    viewer_waiting_position: int | None
 
 
 class Team(ApiSchema):
