@@ -115,6 +115,11 @@ describe('archive restore', () => {
     });
   });
 
+  test('recognizes a watch recording that is stored under another id', async () => {
+    await phone.deliverRecordings({ ...watchRecording, id: createRecordingId(3) });
+    expect(await restoreMatch()).toEqual({ status: 'duplicate', matchId: createRecordingId(3) });
+  });
+
   test('gives a deleted match one new id, however often it is restored', async () => {
     await phone.deliverRecordings(watchRecording);
     await phone.deleteMatch(watchRecording.id);

@@ -48,13 +48,12 @@ async function getIdState(sql: SqlExecutor, matchId: string): Promise<IdState> {
 
 /** The stored match that makes `input` redundant. */
 function findDuplicate(
-  { recording, source }: RecordingInput,
+  { recording, source, archivedFields }: RecordingInput,
   copies: SessionCopy[],
-  idState: IdState,
 ): SessionCopy | undefined {
   if (source === 'import') return copies[0];
-  // Watch recordings are told apart by id, unless an earlier restore had to replace that id.
-  if (idState === 'free') return undefined;
+  // A delivery is identified by its id. In an archive, an earlier restore may have replaced the id.
+  if (!archivedFields) return undefined;
   const startedAtMs = Date.parse(recording.startedAt);
   return copies.find(
     copy =>
@@ -98,7 +97,7 @@ async function storeInTransaction(
     return { status: idState === 'deleted' ? 'deleted' : 'duplicate', matchId: recording.id };
   }
   const copies = await listSessionCopies(sql, recording);
-  const duplicate = findDuplicate(input, copies, idState);
+  const duplicate = findDuplicate(input, copies);
   if (duplicate) return { status: 'duplicate', matchId: duplicate.id };
 
   // The player asked for this import or restore, so a tombstone or a hidden match must not remove it.
