@@ -27,14 +27,15 @@ export function PreviewPage({ deviceName }: { deviceName: string }): ReactElemen
 
   return (
     <main>
-      {/* The color-scheme of a frame element sets prefers-color-scheme inside the frame. */}
-      <iframe
-        ref={connectFrame}
-        className="phone"
-        title="Phone"
-        src={`./phone.html?device=${encodeURIComponent(deviceName)}`}
-        style={{ width, height: PHONE_HEIGHTS[width], colorScheme: appearance.toLowerCase() }}
-      />
+      <div className="phone">
+        {/* The color-scheme of a frame element sets prefers-color-scheme inside the frame. */}
+        <iframe
+          ref={connectFrame}
+          title="Phone"
+          src={`./phone.html?device=${encodeURIComponent(deviceName)}`}
+          style={{ width, height: PHONE_HEIGHTS[width], colorScheme: appearance.toLowerCase() }}
+        />
+      </div>
       <div className="panel">
         <header>
           <img src={iconUrl} alt="" />

@@ -53,11 +53,15 @@ main {
   position: sticky;
   top: 20px;
   flex: none;
-  box-sizing: content-box;
-  max-height: calc(100vh - 60px);
-  border: 10px solid #1e293b;
+  padding: 10px;
   border-radius: 48px;
   background: #1e293b;
+}
+.phone iframe {
+  display: block;
+  max-height: calc(100vh - 60px);
+  border: 0;
+  clip-path: inset(0 round 38px);
 }
 .panel {
   flex: 0 1 660px;

@@ -3,7 +3,6 @@
   --inset-top: 47px;
   --inset-bottom: 34px;
   color-scheme: light dark;
-  background: Canvas;
 }
 
 /* The safe area of the smallest phones, which have a home button. */
