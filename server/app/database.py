@@ -26,7 +26,12 @@ SessionFactory = async_sessionmaker[AsyncSession]
 CONNECT_TIMEOUT_SEC = 5
 
 # JIT compilation takes longer than any of the application's queries.
-_SERVER_SETTINGS = {"jit": "off", "statement_timeout": "30s", "timezone": "UTC"}
+_SERVER_SETTINGS = {
+    "application_name": "mezzala-api",
+    "jit": "off",
+    "statement_timeout": "30s",
+    "timezone": "UTC",
+}
 
 _ACQUIRE_NAMED_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
 

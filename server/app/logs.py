@@ -2,9 +2,10 @@
 
 import logging
 import sys
+import traceback
 
 import structlog
-from structlog.typing import Processor
+from structlog.typing import ExcInfo, Processor
 
 # Below these levels the libraries log URLs, WebSocket frames or every run of a periodic job.
 _LIBRARY_LEVELS = {
@@ -17,12 +18,29 @@ _LIBRARY_LEVELS = {
 }
 
 
+def _describe_exception(exc_info: ExcInfo) -> list[dict[str, object]]:
+    """The chain of causes without their messages, which can quote rows or request values."""
+    descriptions: list[dict[str, object]] = []
+    error: BaseException | None = exc_info[1]
+    while error is not None:
+        frames = traceback.extract_tb(error.__traceback__)
+        descriptions.append(
+            {
+                "type": type(error).__qualname__,
+                "sqlstate": getattr(error, "sqlstate", None),
+                "frames": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
+            }
+        )
+        error = error.__cause__
+    return descriptions
+
+
 def configure_logging(level: str) -> None:
     shared_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
+        structlog.processors.ExceptionRenderer(_describe_exception),
     ]
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],

@@ -74,7 +74,11 @@ class LiveHub:
             await asyncio.sleep(_RECONNECT_DELAY_SEC)
 
     async def _listen_until_disconnected(self) -> None:
-        connection = await asyncpg.connect(self._database_url, timeout=CONNECT_TIMEOUT_SEC)
+        connection = await asyncpg.connect(
+            self._database_url,
+            timeout=CONNECT_TIMEOUT_SEC,
+            server_settings={"application_name": "mezzala-live"},
+        )
         try:
             is_disconnected = asyncio.Event()
             connection.add_termination_listener(lambda _connection: is_disconnected.set())

@@ -39,6 +39,19 @@ UPLOAD_REQUEST_BODY = {
 
 
 async def parse_upload(request: Request) -> tuple[MatchUpload, bytes]:
+    try:
+        match_json, recording = await _read_parts(request)
+    except UnicodeError as error:
+        raise ApiError(ErrorCode.BAD_REQUEST, "Body cannot be decoded with its charset") from error
+    try:
+        upload = MatchUpload.model_validate_json(match_json)
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from error
+    _check_recording(recording)
+    return upload, recording
+
+
+async def _read_parts(request: Request) -> tuple[str | bytes, bytes]:
     async with request.form(max_files=2, max_fields=2) as form:
         match_part, recording_part = form.get("match"), form.get("recording")
         if match_part is None or not isinstance(recording_part, UploadFile):
@@ -47,13 +60,7 @@ async def parse_upload(request: Request) -> tuple[MatchUpload, bytes]:
                 "Body must be multipart/form-data with a part 'match' and a file part 'recording'",
             )
         match_json = match_part if isinstance(match_part, str) else await match_part.read()
-        recording = await recording_part.read()
-    try:
-        upload = MatchUpload.model_validate_json(match_json)
-    except ValidationError as error:
-        raise RequestValidationError(error.errors()) from error
-    _check_recording(recording)
-    return upload, recording
+        return match_json, await recording_part.read()
 
 
 def _check_recording(recording: bytes) -> None:
