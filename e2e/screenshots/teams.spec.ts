@@ -1,7 +1,7 @@
 import { createPlayer, createTeam } from '@test/factories/team';
 
 import { backend, expect, test } from '../support';
-import { createClub, getButton, openSubTab, openTeam, signInAs } from '../support/teams';
+import { createPopulatedTeam, getButton, openSubTab, openTeam, signInAs } from '../support/teams';
 
 test('first steps', async ({ device, page }) => {
   await device.onboard();
@@ -53,7 +53,7 @@ test('joining', async ({ device, page }) => {
 });
 
 test('an admin’s team', async ({ device, page }) => {
-  const { admin, team } = await createClub();
+  const { admin, team } = await createPopulatedTeam();
   await signInAs(device, admin);
   await page.getByRole('tab', { name: 'Team' }).click();
   await expect(page.getByText(team.name)).toBeVisible();
@@ -92,7 +92,7 @@ test('an admin’s team', async ({ device, page }) => {
 });
 
 test('sessions', async ({ device, page }) => {
-  const { admin, team } = await createClub();
+  const { admin, team } = await createPopulatedTeam();
   await signInAs(device, admin);
   await openTeam(page, team.name, 'Schedule');
   await getButton(page, /Five-a-side/)
@@ -112,6 +112,11 @@ test('sessions', async ({ device, page }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
+  await getButton(page, /Training/).click();
+  await expect(page.getByText('This session is cancelled')).toBeVisible();
+  await device.captureScreen('session-cancelled');
+  await getButton(page, 'Back').click();
+
   await getButton(page, 'New session').click();
   await page.getByRole('switch', { name: /Repeat weekly/ }).click();
   await page.getByRole('switch', { name: /Limit players/ }).click();
@@ -122,7 +127,7 @@ test('sessions', async ({ device, page }) => {
 });
 
 test('a player’s scoreboards and rankings', async ({ device, page }) => {
-  const { players, team } = await createClub();
+  const { players, team } = await createPopulatedTeam();
   await signInAs(device, players[5]);
   await openTeam(page, team.name, 'Schedule');
   await expect(page.getByText(/on the waiting list/)).toBeVisible();

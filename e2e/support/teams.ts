@@ -64,7 +64,7 @@ const PLAYER_NAMES = [
 ];
 
 /** A team of eight with announcements, a full weekly session, a cancellation and four games. */
-export async function createClub() {
+export async function createPopulatedTeam() {
   const [admin, ...players] = await Promise.all(
     ['Ana Duarte', ...PLAYER_NAMES].map(name => createPlayer(backend, name)),
   );

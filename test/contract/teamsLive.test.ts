@@ -64,7 +64,7 @@ test('signing out ends the connection', async () => {
   expect(await waitForMessage(hasType('interrupted'))).toBeDefined();
 });
 
-test('a member hears which topic of the team changed', async () => {
+test('a member receives the changed topic', async () => {
   const { admin, team, waitForMessage } = await setUpConnectedPlayer();
 
   await postAnnouncement(admin, team, 'Bring bibs');
@@ -74,7 +74,7 @@ test('a member hears which topic of the team changed', async () => {
   });
 });
 
-test('a removed member hears of it', async () => {
+test('a removed member receives teamRemoved', async () => {
   const { admin, player, team, waitForMessage } = await setUpConnectedPlayer();
 
   await admin.send('DELETE', `/teams/${team.id}/members/${player.account.id}`);

@@ -88,6 +88,9 @@ test('a full session puts a player on the waiting list, without a reminder', asy
     viewerWaitingPosition: 1,
     counts: { going: 1, waiting: 1 },
   });
+  expect(await cal.send('GET', '/teams')).toMatchObject([
+    { nextSession: { viewerWaitingPosition: 1 } },
+  ]);
   expect(await cal.send('GET', '/me/sessions')).toEqual([]);
 });
 

@@ -63,21 +63,19 @@ export function registerRankingRoutes(state: TeamState): void {
   });
 
   router.addRoute('GET', '/rankings/teams', ({ viewer, query }): Api.TeamRanking => {
-    const teams = [...state.teams.values()].map(({ id, name, members }) => {
+    const teams = [...state.teams.values()].flatMap(({ id, name, members }) => {
       const scoreLists = members
         .map(({ userId }) => listValues(userId, query))
         .filter(scores => scores.length >= MIN_MATCH_COUNT);
+      if (scoreLists.length < MIN_PLAYER_COUNT) return [];
       return {
         teamId: members.some(({ userId }) => userId === viewer.id) ? id : null,
         name,
         score: roundToTenth(mean(scoreLists, scores => mean(scores))),
-        playerCount: scoreLists.length,
+        playerCount: members.length,
       };
     });
-    const ranked = rankItems(
-      teams.filter(({ playerCount }) => playerCount >= MIN_PLAYER_COUNT),
-      ({ score }) => score,
-    );
+    const ranked = rankItems(teams, ({ score }) => score);
     return {
       ...paginateByOffset(ranked, query),
       viewerTeams: ranked.filter(({ teamId }) => teamId),

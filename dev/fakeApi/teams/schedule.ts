@@ -24,7 +24,7 @@ function getLaterStart(
   return new Date(addWeeks(startsAt, weekCount, { in: tz(timeZone) }).getTime()).toISOString();
 }
 
-export function listUpcomingSessions(state: TeamState, team: StoredTeam): StoredSession[] {
+function listUpcomingSessions(state: TeamState, team: StoredTeam): StoredSession[] {
   return team.sessions.filter(({ startsAt }) => startsAt > state.getNow()).sort(compareStarts);
 }
 
@@ -90,6 +90,22 @@ function toSession(
     viewerWaitingPosition: waiting.indexOf(viewerId) + 1 || null,
     players,
   };
+}
+
+export function findNextSession(
+  state: TeamState,
+  team: StoredTeam,
+  viewerId: string,
+): Api.NextSession | null {
+  const session = listUpcomingSessions(state, team).find(({ cancelled }) => !cancelled);
+  if (!session) return null;
+  const { id, title, startsAt, viewerAnswer, viewerWaitingPosition } = toSession(
+    state,
+    team,
+    session,
+    viewerId,
+  );
+  return { id, title, startsAt, viewerAnswer, viewerWaitingPosition };
 }
 
 export function registerScheduleRoutes(state: TeamState): void {

@@ -4,7 +4,7 @@ import { TEAM_TOPICS } from '@data/teams/responseSchemas';
 
 import { validateInput } from '../auth';
 import { ApiError } from '../router';
-import { changeAttendance, listUpcomingSessions } from './schedule';
+import { changeAttendance, findNextSession } from './schedule';
 import type { StoredMember, StoredTeam, TeamState } from './state';
 
 const MAX_FAILURE_COUNT = 10;
@@ -26,7 +26,6 @@ function findMember(team: StoredTeam, userId: string): StoredMember {
 
 function toTeam(state: TeamState, team: StoredTeam, viewerId: string): Api.Team {
   const { role } = findMember(team, viewerId);
-  const next = listUpcomingSessions(state, team).find(session => !session.cancelled);
   return {
     id: team.id,
     name: team.name,
@@ -34,14 +33,7 @@ function toTeam(state: TeamState, team: StoredTeam, viewerId: string): Api.Team 
     role,
     isCreator: team.creatorId === viewerId,
     joinCode: role === 'admin' ? team.joinCode : null,
-    nextSession: next
-      ? {
-          id: next.id,
-          title: next.title,
-          startsAt: next.startsAt,
-          viewerAnswer: next.answers.get(viewerId) ?? null,
-        }
-      : null,
+    nextSession: findNextSession(state, team, viewerId),
     createdAt: team.createdAt,
   };
 }

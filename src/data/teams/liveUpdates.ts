@@ -51,7 +51,7 @@ export function startLiveUpdates(store: AppStore, token: string): () => void {
         .ticket;
     },
     onMessage: message => applyMessage(store, message),
-    // The refetch finds out what happened: it fails as offline, or with a 401 that ends the session.
+    // If the server is down the refetch marks the data offline, and a 401 ends the session.
     onInterrupted: refetch,
   });
 

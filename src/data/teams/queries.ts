@@ -16,7 +16,7 @@ export function useTeams(): Resource<Api.Team[]> {
   return useResource(result, useSnapshot('listTeams'));
 }
 
-/** Until the team has been fetched once, its entry in the list of teams stands in for it. */
+/** Until the team has been fetched once, its entry in the team list is the fallback. */
 export function useTeam(teamId: string): Resource<Api.Team> {
   const result = teamsApi.useGetTeamQuery({ teamId }, useQueryOptions());
   const snapshot = useSnapshot('getTeam', { teamId });

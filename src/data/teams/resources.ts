@@ -38,7 +38,7 @@ interface QueryResult<Data> {
   refetch(): Promise<unknown>;
 }
 
-/** Options that hold a query back until the account's snapshots are restored. */
+/** Options that skip a query until the account's snapshots are restored. */
 export function useQueryOptions(): { skip: boolean } {
   return { skip: !useAppSelector(selectIsRestored) };
 }

@@ -26,6 +26,7 @@ const team = z.object({
       title: z.string(),
       startsAt: instant,
       viewerAnswer: answer.nullable(),
+      viewerWaitingPosition: count.nullable(),
     })
     .nullable(),
   createdAt: instant,

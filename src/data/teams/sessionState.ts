@@ -1,6 +1,6 @@
 import type { TeamSession } from '../api/generated';
 
-/** Whether it can still be answered, edited and cancelled. The server's clock has the last word. */
+/** Whether it can still be answered, edited and cancelled. The server's clock is authoritative. */
 export function isSessionOpen(session: TeamSession, nowMs: number): boolean {
   return !session.cancelled && Date.parse(session.startsAt) > nowMs;
 }

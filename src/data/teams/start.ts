@@ -10,7 +10,7 @@ import { teamsApi } from './teamsApi';
 import { selectIsRestored } from './teamsSlice';
 
 /** Connects while there is a token, once the ids of the notices already shown are restored. */
-function followSession(store: AppStore): () => void {
+function watchSession(store: AppStore): () => void {
   let stopLiveUpdates: (() => void) | undefined;
   const unsubscribe = store.dispatch(
     addAppListener({
@@ -50,7 +50,7 @@ export function startTeamServices(store: AppStore): () => void {
           void store.dispatch(teamsApi.util.invalidateTags(['scoreboards', 'rankings'])),
       }),
     ),
-    followSession(store),
+    watchSession(store),
     startSnapshots(store),
     startTeamStorage(store),
   ];

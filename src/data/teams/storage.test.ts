@@ -126,7 +126,7 @@ test('a team that is no longer listed loses its snapshots and drafts', async () 
   await waitFor(() => expect([...items.values()].join()).not.toContain(team.id));
 });
 
-test('a draft is discarded when the server turns out to have its record', async () => {
+test('a draft is discarded when the server lists its id', async () => {
   const { ana, team, draft, fetchQuery, getDraft } = await setUpPhone();
   await postAnnouncement(ana, team, draft.values.body, draft.id);
 
@@ -135,7 +135,7 @@ test('a draft is discarded when the server turns out to have its record', async 
   expect(getDraft()).toBeUndefined();
 });
 
-test('the oldest snapshots give way to the count limit', async () => {
+test('the oldest snapshots are evicted at the count limit', async () => {
   const { phone, listQueryNames } = await setUpPhone();
 
   for (let index = 0; index < MAX_SNAPSHOT_COUNT; index++)
@@ -144,7 +144,7 @@ test('the oldest snapshots give way to the count limit', async () => {
   expect(listQueryNames()).toEqual(Array(MAX_SNAPSHOT_COUNT).fill('listTeams'));
 });
 
-test('the oldest snapshots give way to the size limit', async () => {
+test('the oldest snapshots are evicted at the size limit', async () => {
   const { phone, items } = await setUpPhone();
   const body = 'x'.repeat(MAX_SNAPSHOTS_LENGTH * 0.4);
 

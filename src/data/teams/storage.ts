@@ -48,7 +48,7 @@ function limitSnapshots(snapshots: Snapshot[]): Snapshot[] {
   });
 }
 
-/** Keeps the teams slice and key-value storage in step. Returns the function that stops it. */
+/** Synchronizes the teams slice with key-value storage. Returns the function that stops it. */
 export function startTeamStorage(store: AppStore): () => void {
   const storage = getAppContext(store).gateways.keyValueStorage;
   let written: Partial<TeamsState> = {};
@@ -84,7 +84,7 @@ export function startTeamStorage(store: AppStore): () => void {
       return;
     }
     await storage.removeItem(SNAPSHOTS_KEY);
-    // An expired session was not the player's choice, so their drafts wait for the next sign-in.
+    // Drafts are retained when the session expired, for the next sign-in of the same account.
     if (session.status === 'signedOut') await storage.removeItem(LOCAL_STATE_KEY);
   });
 

@@ -12,7 +12,7 @@ export function joinParts(...parts: (string | null | false | undefined)[]): stri
 
 /** "1st", "2nd". */
 export function formatRank(rank: number): string {
-  return t('place', { count: rank, ordinal: true });
+  return t('rank', { count: rank, ordinal: true });
 }
 
 export function formatJoinCode(code: string): string {

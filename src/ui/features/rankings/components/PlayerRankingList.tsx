@@ -6,13 +6,13 @@ import type { RankedPlayer, RankingMetric, RankingPeriod } from '@data/api/gener
 import { useAppSelector } from '@data/hooks';
 import { selectSettings } from '@data/preferences/preferencesSlice';
 import { usePlayerRanking } from '@data/teams/queries';
+import { MAX_SPEED_KMH } from '@domain/thresholds';
 import { Banner } from '@ui/shared/components';
 
 import { RankingList } from './RankingList';
 import type { RankingEntry } from './RankingRow';
 
-/** The highest possible energy score, and the highest speed that the calculation accepts. */
-const MAX_VALUES: Record<RankingMetric, number> = { energy: 100, topSpeed: 40 };
+const MAX_VALUES: Record<RankingMetric, number> = { energy: 100, topSpeed: MAX_SPEED_KMH };
 
 function UnrankedBanner({
   matchCount,

@@ -35,7 +35,7 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
       accessible
       role="group"
       aria-label={t('row', {
-        place: formatRank(rank),
+        rank: formatRank(rank),
         name: label,
         value: unit ? `${value} ${unit}` : value,
         detail,

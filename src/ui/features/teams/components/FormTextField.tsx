@@ -27,16 +27,17 @@ export function FormTextField<Values extends FieldValues>({
 }: FormTextFieldProps<Values>): ReactElement {
   const { t } = useTranslation('teams');
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   const code = fieldState.error?.message as TextErrorCode | undefined;
   const error = code === 'required' ? requiredMessage : code && t(`form.${code}`, { ...limits });
   return (
     <TextField
       {...props}
-      ref={field.ref}
-      value={field.value}
+      ref={ref}
+      value={value}
       error={error}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onChangeText={onChange}
+      onBlur={onBlur}
     />
   );
 }

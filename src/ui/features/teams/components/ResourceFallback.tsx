@@ -16,7 +16,7 @@ interface ResourceFallbackProps {
   subject?: 'detail' | 'session' | 'scoreboard';
 }
 
-/** What a screen shows in place of team data that is not there. */
+/** The signed-out, loading, not-found and error states of a team resource. */
 export function ResourceFallback({
   resource,
   skeletonHeights,
@@ -40,8 +40,8 @@ export function ResourceFallback({
       return (
         <EmptyState
           icon="whistle-outline"
-          title={t(`${subject}.goneTitle`)}
-          body={t(`${subject}.goneBody`)}
+          title={t(`${subject}.notFoundTitle`)}
+          body={t(`${subject}.notFoundBody`)}
         >
           <Button label={t('goBack')} onPress={navigation.goBack} />
         </EmptyState>
@@ -53,8 +53,8 @@ export function ResourceFallback({
       return (
         <EmptyState
           icon="cloud-off-outline"
-          title={t('offline.notSavedTitle')}
-          body={t('offline.notSavedBody')}
+          title={t('offline.notCachedTitle')}
+          body={t('offline.notCachedBody')}
         >
           <Button
             variant="secondary"

@@ -54,7 +54,7 @@ export function SharingPrompt(): ReactElement {
 
   async function saveAnswer(changes?: Partial<Settings>): Promise<void> {
     await updateSettings({ ...changes, sharingPromptAnswered: true }).unwrap();
-    // The first team is also the first reason for notifications. Asking now avoids two prompts at once.
+    // Team notices need the permission. Requesting it here keeps its prompt apart from this sheet.
     await push.register();
   }
 

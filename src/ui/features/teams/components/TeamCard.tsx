@@ -9,10 +9,20 @@ import { spacing } from '@ui/shared/theme';
 import { formatDate, formatNearDay, formatTime, joinParts } from '../format';
 import { useNow } from '../hooks/useNow';
 
+function AnswerPill({ session }: { session: NextSession }): ReactElement {
+  const { t } = useTranslation('teams');
+  const { viewerAnswer, viewerWaitingPosition } = session;
+  if (viewerAnswer === null) return <Pill tone="warning" label={t('list.answerNeeded')} />;
+  if (viewerWaitingPosition !== null)
+    return <Pill tone="neutral" icon="timer-sand" label={t('answer.waiting')} />;
+  if (viewerAnswer === 'going') return <Pill icon="check" label={t('answer.going')} />;
+  return <Pill tone="neutral" label={t(`answer.${viewerAnswer}`)} />;
+}
+
 function NextSessionRow({ session }: { session: NextSession }): ReactElement {
   const { t } = useTranslation('teams');
   const nowMs = useNow();
-  const { startsAt, viewerAnswer } = session;
+  const { startsAt } = session;
   const day = formatNearDay(startsAt, nowMs) ?? formatDate(startsAt, nowMs, 'day');
   return (
     <View style={[styles.row, styles.wrapping]}>
@@ -27,15 +37,7 @@ function NextSessionRow({ session }: { session: NextSession }): ReactElement {
           {joinParts(day, formatTime(startsAt))}
         </AppText>
       </View>
-      {viewerAnswer === null ? (
-        <Pill tone="warning" label={t('list.answerNeeded')} />
-      ) : (
-        <Pill
-          tone={viewerAnswer === 'going' ? 'accent' : 'neutral'}
-          icon={viewerAnswer === 'going' ? 'check' : undefined}
-          label={t(`answer.${viewerAnswer}`)}
-        />
-      )}
+      <AnswerPill session={session} />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import type { FeedPage, Member, ScoreboardPage, Team } from '@data/api/generated';
 import { useAppSelector } from '@data/hooks';
 import { selectSettings } from '@data/preferences/preferencesSlice';
@@ -10,6 +12,7 @@ import {
   type PagedResource,
 } from '@data/teams/queries';
 import type { Resource, UnavailableResource } from '@data/teams/resources';
+import { teamsApi } from '@data/teams/teamsApi';
 import type { TeamSubTab } from '@ui/shared/navigation';
 
 export interface TeamDetail {
@@ -25,7 +28,7 @@ export interface TeamDetail {
   shouldAskToShare: boolean;
 }
 
-/** Loads every sub-tab at once, so that switching is instant and each one is there offline. */
+/** Loads every sub-tab and the next session at once, so that each is available offline. */
 export function useTeamDetailModel(
   teamId: string,
   subTab: TeamSubTab,
@@ -38,6 +41,11 @@ export function useTeamDetailModel(
     scoreboards: useScoreboards(teamId),
   };
   const { sharingPromptAnswered } = useAppSelector(selectSettings);
+  const prefetchSession = teamsApi.usePrefetch('getSession');
+  const nextSessionId = team.status === 'ready' ? team.data.nextSession?.id : undefined;
+  useEffect(() => {
+    if (nextSessionId) prefetchSession({ sessionId: nextSessionId });
+  }, [nextSessionId, prefetchSession]);
   if (team.status !== 'ready') return team;
 
   const { feed, members, scoreboards } = lists;

@@ -95,6 +95,15 @@ describe('a notice', () => {
     ]);
   });
 
+  test('keeps template syntax in an announcement as text', async () => {
+    const { ana, team, push } = await renderGoingPlayer();
+    const body = '{{when}} $t(you) <b>';
+
+    await postAnnouncement(ana, team, body);
+
+    await waitFor(() => expect(push.shownMessages).toMatchObject([{ body }]));
+  });
+
   test('of an announcement opens the feed', async () => {
     const { ana, team, push } = await renderGoingPlayer();
     await postAnnouncement(ana, team, 'Bring bibs');

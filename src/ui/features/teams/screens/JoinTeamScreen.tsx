@@ -7,6 +7,7 @@ import type { ScreenProps } from '@ui/shared/navigation';
 
 import { FormFooter } from '../components/FormFooter';
 import { useJoinTeamModel } from '../hooks/useJoinTeamModel';
+import { getInitialSubTab } from '../initialSubTab';
 
 const SECONDS_PER_HOUR = 3600;
 
@@ -28,11 +29,8 @@ function LockoutBanner({ remainingSec }: { remainingSec: number }): ReactElement
 export function JoinTeamScreen({ navigation }: ScreenProps<'JoinTeam'>): ReactElement {
   const { t } = useTranslation('teams');
   const model = useJoinTeamModel(team => {
-    if (navigation.isFocused())
-      navigation.replace('TeamDetail', {
-        teamId: team.id,
-        subTab: team.nextSession ? 'schedule' : 'feed',
-      });
+    if (!navigation.isFocused()) return;
+    navigation.replace('TeamDetail', { teamId: team.id, subTab: getInitialSubTab(team) });
   });
   const isLocked = model.lockoutRemainingSec > 0;
 

@@ -72,7 +72,7 @@ test('Match Detail links to the scoreboard of its match', async () => {
   await renderAs(ana, { recordings: [recording], settings: { defaultVisibility: 'team' } });
   await openMatch();
 
-  await pressButton(/Harbour Rovers scoreboard.*2nd of 2/);
+  await pressButton('Saturday game · 2nd of 2');
 
   expect(await screen.findByLabelText(/^Top players: 1st Ben/)).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { ResourceFallback } from '../components/ResourceFallback';
 import { AnswerCard } from '../components/schedule/AnswerCard';
 import { AnswerLists } from '../components/schedule/AnswerLists';
-import { SessionFacts } from '../components/schedule/SessionFacts';
+import { SessionOverview } from '../components/schedule/SessionOverview';
 import { SessionMenu } from '../components/schedule/SessionMenu';
 import { useNow } from '../hooks/useNow';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -45,7 +45,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
       }
     >
       <OfflineBanner resources={[resource]} hasWrites />
-      <SessionFacts session={session} nowMs={nowMs} />
+      <SessionOverview session={session} nowMs={nowMs} />
       <AnswerCard session={session} nowMs={nowMs} isOffline={isOffline} />
       <AnswerLists players={session.players} />
     </Screen>

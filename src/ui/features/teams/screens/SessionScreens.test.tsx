@@ -20,7 +20,7 @@ async function openSchedule(playerName, sessionFields) {
 }
 
 async function selectSessionOption(name) {
-  await pressButton(/Five-a-side.*Tomorrow/);
+  await pressButton(/^Tomorrow/);
   await pressButton('Session options');
   await pressButton(name);
 }
@@ -63,6 +63,30 @@ describe('a new session', () => {
 
     expect(await screen.findByText('Give the session a title.')).toBeOnTheScreen();
     expect(screen.getByText('That time has passed. Pick a later day or time.')).toBeOnTheScreen();
+  });
+
+  test('opens the time sheet when only the time is invalid', async () => {
+    const { clock } = await openSchedule('ana');
+    await pressButton('New session');
+    await fillField('Title', 'Training');
+    clock.advanceTime(31 * HOUR_MS);
+
+    await pressButton('Schedule session');
+
+    expect(await screen.findByText('Kick-off at 19:00')).toBeOnTheScreen();
+  });
+
+  test('a scheduled session leaves no draft', async () => {
+    const { network } = await openSchedule('ana');
+    await pressButton('New session');
+    await fillField('Title', 'Training');
+    // The refetched list would otherwise discard the draft by its id.
+    network.holdRequest('GET /teams/*/sessions', 'beforeServer');
+    await pressButton('Schedule session');
+
+    await pressButton('New session');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
 
   test('an edited retry after a lost response leaves one session, with the edit', async () => {

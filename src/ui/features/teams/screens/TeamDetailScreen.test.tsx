@@ -144,6 +144,17 @@ describe('the feed', () => {
     expect(await listFeed()).toMatchObject([{ body }]);
   });
 
+  test('a posted announcement leaves no draft', async () => {
+    await openAs('ana', 'Feed');
+    await pressButton('Post announcement');
+    await fillField('Announcement', 'Bring bibs');
+    await pressButton('Post');
+
+    await pressButton('Post announcement');
+
+    expect(await screen.findByLabelText('Announcement')).toHaveDisplayValue('');
+  });
+
   test('a draft comes back until it is discarded', async () => {
     await openAs('ana', 'Feed');
     await pressButton('Post announcement');

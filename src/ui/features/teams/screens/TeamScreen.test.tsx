@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createRecording } from '@test/factories/recording';
-import { createPlayer, joinTeam, scheduleSession } from '@test/factories/team';
+import { answerSession, createPlayer, joinTeam, scheduleSession } from '@test/factories/team';
 import { loseResponse, respondWithError } from '@test/fakes/faultyBackend';
 import { MATCH_ROW } from '@test/matchScreens';
 import { pressButton, renderApp } from '@test/renderApp';
@@ -45,6 +45,20 @@ test('a team shows its next session and asks for a missing answer', async () => 
 
   expect(await screen.findByText('Tomorrow · 19:00')).toBeOnTheScreen();
   expect(screen.getByText('Are you in?')).toBeOnTheScreen();
+});
+
+test('a waiting player is not shown as going', async () => {
+  const { ana, ben, team, getLaterInstant, renderAs } = await setUpTeam();
+  const session = await scheduleSession(ana, team, {
+    startsAt: getLaterInstant(31),
+    playerLimit: 1,
+  });
+  for (const player of [ana, ben]) await answerSession(player, session, 'going');
+  await renderAs(ben);
+
+  await openTab('Team');
+
+  expect(await screen.findByText('Waiting list')).toBeOnTheScreen();
 });
 
 test('a failed first load can be retried', async () => {

@@ -11,6 +11,7 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { ResourceFallback } from '../components/ResourceFallback';
 import { TeamCard } from '../components/TeamCard';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { getInitialSubTab } from '../initialSubTab';
 
 function TeamList({ teams }: { teams: ReadyResource<Team[]> }): ReactElement {
   const { t } = useTranslation('teams');
@@ -35,7 +36,7 @@ function TeamList({ teams }: { teams: ReadyResource<Team[]> }): ReactElement {
           onPress={() =>
             navigation.navigate('TeamDetail', {
               teamId: team.id,
-              subTab: team.nextSession ? 'schedule' : 'feed',
+              subTab: getInitialSubTab(team),
             })
           }
         />

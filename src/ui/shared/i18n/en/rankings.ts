@@ -15,7 +15,7 @@ export const rankings = {
   },
   matches_one: '{{count}} match',
   matches_other: '{{count}} matches',
-  row: '{{place}}, {{name}}, {{value}}, {{detail}}',
+  row: '{{rank}}, {{name}}, {{value}}, {{detail}}',
   yourPosition: 'Your position',
   yourTeams_one: 'Your team',
   yourTeams_other: 'Your teams',

@@ -39,7 +39,7 @@ export function AnswerCard({ session, nowMs, isOffline }: AnswerCardProps): Reac
       {viewerWaitingPosition !== null && (
         <Banner
           icon="timer-sand"
-          title={t('session.waitingPosition', { place: formatRank(viewerWaitingPosition) })}
+          title={t('session.waitingPosition', { rank: formatRank(viewerWaitingPosition) })}
           body={t('session.waitingHint')}
         />
       )}

@@ -31,16 +31,16 @@ export function RsvpControl({
     setSentAnswer(answer);
     await dispatch(answerSession(session.id, answer)).catch(showErrorToast);
     setSentAnswer(null);
-    // From here on the player depends on reminders and on hearing of a cancellation.
+    // These answers subscribe the player to reminders and cancellation notices.
     if (answer !== 'no') await push.register().catch(showErrorToast);
   }
 
   function selectAnswer(answer: Answer): void {
     if (sentAnswer !== null || answer === viewerAnswer) return;
-    // The place passes to the waiting list at once, so a stray tap could not be undone.
-    const losesPlace =
+    // The slot is reassigned to the waiting list immediately, which cannot be undone.
+    const releasesSlot =
       viewerAnswer === 'going' && viewerWaitingPosition === null && counts.waiting > 0;
-    if (losesPlace) setAnswerToConfirm(answer);
+    if (releasesSlot) setAnswerToConfirm(answer);
     else void sendAnswer(answer);
   }
 
@@ -62,10 +62,10 @@ export function RsvpControl({
       {answerToConfirm !== null && (
         <ConfirmSheet
           isVisible
-          title={t('session.giveUpTitle')}
-          body={t('session.giveUpBody')}
-          confirmLabel={t('session.giveUpConfirm')}
-          cancelLabel={t('session.giveUpCancel')}
+          title={t('session.releaseSlotTitle')}
+          body={t('session.releaseSlotBody')}
+          confirmLabel={t('session.releaseSlotConfirm')}
+          cancelLabel={t('session.releaseSlotCancel')}
           onConfirm={() => sendAnswer(answerToConfirm)}
           onClose={() => setAnswerToConfirm(null)}
         />

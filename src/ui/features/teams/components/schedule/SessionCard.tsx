@@ -17,7 +17,7 @@ function CapacityPill({ session }: { session: TeamSession }): ReactElement | nul
   const freeSlotCount = countFreeSlots(session);
   const { waiting } = session.counts;
   if (freeSlotCount === null) return null;
-  if (freeSlotCount > 0) return <Pill label={t('session.placesLeft', { count: freeSlotCount })} />;
+  if (freeSlotCount > 0) return <Pill label={t('session.freeSlots', { count: freeSlotCount })} />;
   return (
     <Pill
       tone="warning"
@@ -35,7 +35,7 @@ function Attendance({ session, isOpen }: { session: TeamSession; isOpen: boolean
     <View style={styles.attendance}>
       <AvatarStack players={session.goingPreview} />
       <AppText variant="caption" color="secondary" style={styles.progress}>
-        {isOpen ? progress : t('session.went', { count: going })}
+        {isOpen ? progress : t('session.pastGoingCount', { count: going })}
       </AppText>
       {isOpen && <CapacityPill session={session} />}
     </View>
@@ -85,7 +85,7 @@ export function SessionCard({
       {isOpen && <RsvpControl session={session} isOffline={isOffline} />}
       {isOpen && viewerWaitingPosition !== null && (
         <AppText variant="captionStrong" color="warning" align="center">
-          {t('session.waitingPosition', { place: formatRank(viewerWaitingPosition) })}
+          {t('session.waitingPosition', { rank: formatRank(viewerWaitingPosition) })}
         </AppText>
       )}
     </Card>

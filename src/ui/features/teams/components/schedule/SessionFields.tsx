@@ -1,26 +1,23 @@
 import { addWeeks, format, parseISO } from 'date-fns';
-import { useImperativeHandle, useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
-  DATE_FORMAT,
   LOCATION_LIMITS,
   MAX_MEMBER_COUNT,
   MAX_OCCURRENCE_COUNT,
   SESSION_TITLE_LIMITS,
   type SessionForm,
 } from '@data/teams/forms';
-import { AppText, Card, Divider, Field, ListRow, RowGroup, SwitchRow } from '@ui/shared/components';
-import { spacing } from '@ui/shared/theme';
+import { RowGroup, SwitchRow } from '@ui/shared/components';
 
 import { formatDate } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { FormTextField } from '../FormTextField';
-import { DateCalendar } from './DateCalendar';
+import { StartField } from './StartField';
 import { StepperRow } from './StepperRow';
-import { TimeSheet } from './TimeSheet';
 
 const DEFAULT_OCCURRENCE_COUNT = 12;
 const DEFAULT_PLAYER_LIMIT = 10;
@@ -34,22 +31,14 @@ interface SessionFieldsProps {
 export function SessionFields({ control, canRepeat }: SessionFieldsProps): ReactElement {
   const { t } = useTranslation('teams');
   const nowMs = useNow();
-  const [isPickingTime, setIsPickingTime] = useState(false);
-  const { field: date } = useController({ control, name: 'date', rules: { deps: 'time' } });
-  const { field: time, fieldState: timeState } = useController({ control, name: 'time' });
   const { field: occurrenceCount } = useController({ control, name: 'occurrenceCount' });
   const { field: playerLimit } = useController({ control, name: 'playerLimit' });
 
-  const firstDay = parseISO(date.value);
+  const firstDay = parseISO(useWatch({ control, name: 'date' }));
   const laterDays = Array.from({ length: occurrenceCount.value - 1 }, (_, index) =>
     addWeeks(firstDay, index + 1),
   );
   const lastDay = laterDays.at(-1);
-  const timeErrorCode = timeState.error?.message as 'inPast' | 'skipped' | undefined;
-  const timeError = timeErrorCode && t(`sessionForm.${timeErrorCode}`);
-
-  // Submitting focuses the first invalid field. This one can be off screen, so its sheet opens.
-  useImperativeHandle(time.ref, () => ({ focus: () => setIsPickingTime(true) }), []);
 
   return (
     <>
@@ -68,26 +57,7 @@ export function SessionFields({ control, canRepeat }: SessionFieldsProps): React
         label={t('sessionForm.location')}
         placeholder={t('sessionForm.locationPlaceholder')}
       />
-      <Field label={t('sessionForm.when')} error={timeError}>
-        <Card style={styles.when}>
-          <DateCalendar
-            value={date.value}
-            minDate={format(nowMs, DATE_FORMAT)}
-            repeatedDates={laterDays.map(day => format(day, DATE_FORMAT))}
-            onChange={date.onChange}
-          />
-          <View style={styles.time}>
-            <Divider />
-            <ListRow
-              icon="clock-outline"
-              title={t('sessionForm.kickOff')}
-              subtitle={formatDate(firstDay, nowMs, 'day')}
-              trailing={<AppText variant="figureSmall">{time.value}</AppText>}
-              onPress={() => setIsPickingTime(true)}
-            />
-          </View>
-        </Card>
-      </Field>
+      <StartField control={control} repeatedDays={laterDays} nowMs={nowMs} />
       <RowGroup>
         {canRepeat && (
           <View>
@@ -126,7 +96,7 @@ export function SessionFields({ control, canRepeat }: SessionFieldsProps): React
           />
           {playerLimit.value !== null && (
             <StepperRow
-              label={t('sessionForm.places')}
+              label={t('sessionForm.playerLimit')}
               value={playerLimit.value}
               min={1}
               max={MAX_MEMBER_COUNT}
@@ -135,18 +105,6 @@ export function SessionFields({ control, canRepeat }: SessionFieldsProps): React
           )}
         </View>
       </RowGroup>
-      <TimeSheet
-        isVisible={isPickingTime}
-        value={time.value}
-        error={timeError}
-        onChange={time.onChange}
-        onClose={() => setIsPickingTime(false)}
-      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  when: { gap: spacing.xs, paddingHorizontal: 0, paddingTop: spacing.xs, paddingBottom: 0 },
-  time: { paddingHorizontal: spacing.lg },
-});

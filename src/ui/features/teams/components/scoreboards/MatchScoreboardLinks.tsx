@@ -27,7 +27,7 @@ export function MatchScoreboardLinks({ matchId }: { matchId: string }): ReactEle
               formatScoreboardTitle(scoreboard),
               viewerRank === null
                 ? t('players', { count })
-                : t('scoreboard.placeOf', { place: formatRank(viewerRank), count }),
+                : t('scoreboard.rankOf', { rank: formatRank(viewerRank), count }),
             )}
             onPress={() => navigation.navigate('Scoreboard', { teamId, scoreboardId: id })}
           />

@@ -8,7 +8,7 @@ import { pitchColors, radii, spacing } from '@ui/shared/theme';
 
 import { formatRank } from '../../format';
 
-/** By rank, so players who share a rank stand equally high. */
+/** Indexed by rank, so equal ranks have equal heights. */
 const STEP_HEIGHTS = [108, 84, 66];
 const STRIPE_COUNT = 7;
 
@@ -52,7 +52,7 @@ export function Podium({ rows }: { rows: ScoreboardRow[] }): ReactElement | null
   const players = leaders
     .map(({ rank, match }) =>
       t('scoreboard.podiumEntry', {
-        place: formatRank(rank),
+        rank: formatRank(rank),
         name: match.displayName,
         score: String(match.energyScore),
       }),

@@ -46,7 +46,7 @@ function Row({ row: { rank, match }, isViewer, hasColumns, onPress }: RowProps):
   const label =
     rank === null || match.energyScore === null
       ? `${name}, ${t('common:noScore')}`
-      : t('scoreboard.podiumEntry', { place: formatRank(rank), name, score: match.energyScore });
+      : t('scoreboard.podiumEntry', { rank: formatRank(rank), name, score: match.energyScore });
 
   return (
     <Touchable

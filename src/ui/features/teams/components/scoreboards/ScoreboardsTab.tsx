@@ -35,7 +35,7 @@ function ScoreboardCard({ scoreboard }: { scoreboard: ScoreboardPreview }): Reac
         {viewerRank === null ? (
           <Icon name="chevron-right" color="secondary" />
         ) : (
-          <Pill label={t('scoreboard.yourPlace', { place: formatRank(viewerRank) })} />
+          <Pill label={t('scoreboard.yourRank', { rank: formatRank(viewerRank) })} />
         )}
       </View>
       {leaders.length > 0 && (

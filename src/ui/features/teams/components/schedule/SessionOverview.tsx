@@ -9,19 +9,19 @@ import { pitchColors, radii, spacing } from '@ui/shared/theme';
 
 import { formatDate, formatNearDay, formatTime } from '../../format';
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function DetailRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <View style={styles.fact}>
+    <View style={styles.detail}>
       <Icon name={icon} size={20} fixedColor={pitchColors.secondary} />
-      <AppText selectable style={styles.factText}>
+      <AppText selectable style={styles.detailText}>
         {text}
       </AppText>
     </View>
   );
 }
 
-/** When and where a session takes place. */
-export function SessionFacts({
+/** The title, start, location, repetition and capacity of a session. */
+export function SessionOverview({
   session,
   nowMs,
 }: {
@@ -53,12 +53,12 @@ export function SessionFacts({
           </AppText>
         </View>
       </View>
-      {location !== null && <Fact icon="map-marker-outline" text={location} />}
-      {seriesId !== null && <Fact icon="repeat" text={t('session.weekly')} />}
+      {location !== null && <DetailRow icon="map-marker-outline" text={location} />}
+      {seriesId !== null && <DetailRow icon="repeat" text={t('session.weekly')} />}
       {playerLimit !== null && (
-        <Fact
+        <DetailRow
           icon="account-multiple-outline"
-          text={t('session.placesTaken', { count: counts.going, limit: playerLimit })}
+          text={t('session.takenSlots', { count: counts.going, limit: playerLimit })}
         />
       )}
     </View>
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   day: { flexGrow: 1 },
   text: { color: pitchColors.text },
   secondary: { color: pitchColors.secondary },
-  fact: { flexDirection: 'row', gap: spacing.sm },
-  factText: { flex: 1, color: pitchColors.text },
+  detail: { flexDirection: 'row', gap: spacing.sm },
+  detailText: { flex: 1, color: pitchColors.text },
 });
