@@ -1,1 +1,164 @@
-export const transfer = {} as const;
+import type { ArchiveErrorCode } from '@data/archive/ArchiveError';
+import type { ImportErrorCode } from '@data/import/ImportError';
+
+const importErrors = {
+  empty: 'This file is empty. Export it again.',
+  tooLarge: 'This file is larger than 50 MB. Export one activity at a time.',
+  unsupportedType: 'This isn’t a FIT, GPX or TCX activity.',
+  corrupt: 'This file is cut short or damaged. Export it again.',
+  noTrackPoints: 'This file has no track points or heart rate to measure.',
+  noTimestamps: 'This route has no times, so there is nothing to measure.',
+  tooLong: 'This recording is longer than 12 hours.',
+  newerFormat: 'This file comes from a newer version. Update Mezzala to open it.',
+} as const satisfies Record<ImportErrorCode, string>;
+
+const archiveErrors = {
+  foreign: 'This file isn’t a Mezzala archive. Look for a name like mezzala-2026-10-15.zip.',
+  damaged: 'This archive is cut short or damaged. Copy or export it again.',
+  newerVersion: 'This archive comes from a newer version. Update Mezzala to restore it.',
+  tooLarge: 'An archive can hold at most 100 MB and 5,000 matches.',
+} as const satisfies Record<ArchiveErrorCode, string>;
+
+export const transfer = {
+  progress: '{{doneCount}} of {{totalCount}}',
+  stop: 'Stop',
+  matches_one: '1 match',
+  matches_other: '{{count}} matches',
+  errors: {
+    import: importErrors,
+    archive: archiveErrors,
+    unreadable: 'This file couldn’t be opened. Save it to your phone and choose it again.',
+  },
+  import: {
+    title: 'Import',
+    introTitle: 'Played with another watch?',
+    introBody:
+      'Choose its FIT, GPX or TCX files, one match or a whole season. Each gets a full report.',
+    choose: 'Choose files',
+    add: 'Add files',
+    reading: 'Reading files',
+    storing: 'Importing',
+    reviewTitle_one: 'Which sport was it?',
+    reviewTitle_other: 'Which sport were they?',
+    reviewBody: 'Watches often save football as running, so check before you import.',
+    sportOfAll: 'Sport of all files',
+    sportOf: 'Sport of {{name}}',
+    deviceSport: 'Your watch called it “{{sport}}”',
+    leaveOut: 'Leave out {{name}}',
+    confirm: {
+      football: 'Import as football',
+      futsal: 'Import as futsal',
+      many: 'Import {{count}} matches',
+    },
+    status: {
+      queued: 'Waiting',
+      confirmed: 'Waiting',
+      imported: 'Imported',
+      duplicate: 'Already here',
+      cancelled: 'Stopped before it was read',
+      archive: 'Mezzala archive. Tap to restore it.',
+    },
+    doneTitle_zero: 'Nothing new was imported',
+    doneTitle_one: '1 match imported',
+    doneTitle_other: '{{count}} matches imported',
+    duplicateCount: '{{count}} already here',
+    failedCount: '{{count}} couldn’t be used',
+    cancelledCount: '{{count}} not read',
+    doneBody: 'Tap a match to see its report.',
+    leave: {
+      title: 'Leave without importing?',
+      body_one: '1 match hasn’t been imported. Its file stays where it is.',
+      body_other: '{{count}} matches haven’t been imported. Their files stay where they are.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
+    help: {
+      title: 'Where to find your files',
+      garmin: {
+        name: 'Garmin',
+        steps:
+          'Open the activity on the Garmin Connect website, then the gear menu, and export the file. Mezzala opens the ZIP as it is.',
+      },
+      polar: {
+        name: 'Polar',
+        steps: 'Open the session on the Polar Flow website and export it as FIT or TCX.',
+      },
+      fitbit: {
+        name: 'Fitbit',
+        steps:
+          'Open an exercise with GPS in the Fitbit app, then its menu, and export it as a TCX file.',
+      },
+      apple: {
+        name: 'Apple Health',
+        steps:
+          'In Health, tap your picture and export all health data. Unzip it in Files and choose from “workout-routes”. These routes have no heart rate.',
+      },
+    },
+  },
+  archive: {
+    title: 'Export or restore',
+    exportTitle: 'Everything in one file',
+    exportBody:
+      'Your profile, settings and every match with its edits. Keep it somewhere safe or move it to a new phone. No account needed.',
+    exportEmpty: 'No matches yet',
+    privacy: 'It holds your routes and heart rate, and has no password.',
+    export: 'Export archive',
+    downloading: 'Fetching from your backup',
+    writing: 'Packing your matches',
+    exportFailed: 'The archive wasn’t made',
+    missing: {
+      title_one: '1 match would be missing',
+      title_other: '{{count}} matches would be missing',
+      body: 'Some matches are only in your backup and couldn’t be fetched. {{cause}}',
+      confirm: 'Export the rest',
+    },
+    restoreTitle: 'Restore from an archive',
+    restoreBody: 'Adds its matches to this phone. Nothing here is removed or doubled.',
+    choose: 'Choose archive',
+  },
+  restore: {
+    title: 'Restore',
+    unreadable: 'That can’t be restored',
+    exportedOn: 'Exported on {{date}}',
+    preferences: 'Profile and settings too',
+    preferencesDescription: 'Replaces your name, gender, theme and default visibility.',
+    keepsMatches: 'Matches already on this phone stay as they are.',
+    omitted_one: '1 match is not in this archive',
+    omitted_other: '{{count}} matches are not in this archive',
+    omittedBody: 'Sign in to the account of the old phone to get the rest from its backup.',
+    confirm: 'Restore',
+    restoring: 'Restoring',
+    failed: 'The restore stopped',
+    failedBody: '{{cause}} What was restored so far is kept.',
+    doneTitle_zero: 'No new matches',
+    doneTitle_one: '1 match restored',
+    doneTitle_other: '{{count}} matches restored',
+    duplicate_one: '1 was already here.',
+    duplicate_other: '{{count}} were already here.',
+    damaged_one: '1 is damaged in the archive and was left out.',
+    damaged_other: '{{count}} are damaged in the archive and were left out.',
+    remaining: 'You stopped with {{count}} to go. Restore again to continue.',
+    preferencesRestored: 'Your profile and settings are restored.',
+    showMatches: 'See my matches',
+  },
+  share: {
+    matchTitle: 'Share match',
+    scoreboardTitle: 'Share result',
+    brand: 'Mezzala',
+    image: 'Share image',
+    heatmap: 'Add my heatmap',
+    heatmapDescription: 'Shows where you played on the pitch, never where the pitch is.',
+    heatmapLabel: 'Your heatmap',
+    heatmapUnavailable: 'This route doesn’t fit a pitch.',
+    gpx: 'Export as GPX',
+    gpxDescription: 'For other sports apps. This file contains your route and its location.',
+    matchPrivacy: 'The image holds no location and no hidden data.',
+    scoreboardPrivacy: 'Only your own result is on the card. Your teammates’ stay in the team.',
+    rankLabel: 'On the scoreboard',
+    playerCount: 'of {{count}} players',
+    unrankedPlayerCount: '{{count}} players',
+    noRowTitle: 'You’re not on this scoreboard',
+    noRowBody:
+      'A card shows only your own result. Share a match of this game with your team first.',
+  },
+} as const;
