@@ -1,12 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { expect, generateRecording, test } from '../support';
-
-const MATCH_ROW = /(Football|Futsal) · \d+ min/;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
+import { openNewestMatch, pressButton } from '../support/matches';
 
 /** Drags horizontally between two shares of the width of `area`. */
 async function dragAcross(area: Locator, fromShare: number, toShare: number): Promise<void> {
@@ -23,7 +18,7 @@ test.describe('with one match', () => {
   test.beforeEach(async ({ device, page }) => {
     await device.onboard();
     await device.deliverRecordings(generateRecording());
-    await page.getByRole('button', { name: MATCH_ROW }).click();
+    await openNewestMatch(page);
     await expect(page.getByRole('img', { name: /^Heatmap/ })).toBeVisible();
   });
 

@@ -1,19 +1,9 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import type { RecordingOptions } from '@dev/demo/generateRecording';
 
 import { expect, generateRecording, test, type Device } from '../support';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
-function openNewestMatch(page: Page): Promise<void> {
-  return page
-    .getByRole('button', { name: /(Football|Futsal) · \d+ min/ })
-    .first()
-    .click();
-}
+import { openNewestMatch, pressButton } from '../support/matches';
 
 async function deliverAndOpen(device: Device, options: RecordingOptions): Promise<void> {
   await device.deliverRecordings(generateRecording(options));

@@ -36,11 +36,13 @@ export type MatchWithTrack = MatchDetail & Track;
 
 /** The stored figures of a match. It stays loading while `matchId` is undefined. */
 export function useMatchState(matchId: string | undefined): MatchState {
-  const { data, error, refetch } = useGetMatchQuery(matchId ?? skipToken);
+  const { data, currentData, error, refetch } = useGetMatchQuery(matchId ?? skipToken);
+  if (error && currentData === undefined) {
+    return { status: 'failed', message: getErrorMessage(error), retry: refetch };
+  }
   if (data === null) return { status: 'deleted' };
-  if (data) return { status: 'ready', ...data };
-  if (error) return { status: 'failed', message: getErrorMessage(error), retry: refetch };
-  return { status: 'loading' };
+  // After `matchId` changes, `data` is the earlier match until the new one is read.
+  return data ? { status: 'ready', ...data } : { status: 'loading' };
 }
 
 /** Every screen of a match shares one report, which is released together with the recording. */

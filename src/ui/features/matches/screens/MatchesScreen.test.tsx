@@ -89,6 +89,25 @@ describe('the list', () => {
     });
   });
 
+  test('a storage failure is reported, and Retry loads the list', async () => {
+    const gateways = createTestGateways();
+    const { execute } = gateways.database;
+    const spy = jest
+      .spyOn(gateways.database, 'execute')
+      .mockImplementation((sql, parameters) =>
+        sql.includes('LEFT JOIN thumbnails') && sql.includes('ORDER BY started_at_ms DESC, id DESC')
+          ? Promise.reject(new Error('disk I/O error'))
+          : execute(sql, parameters),
+      );
+    await renderApp({ gateways });
+    await screen.findByText(/couldn’t use your phone’s storage/);
+
+    spy.mockRestore();
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Start a session from your watch')).toBeVisible();
+  });
+
   test('reads no recording', async () => {
     const { gateways, unmount } = await renderApp({ recordings: [createRecording()] });
     await screen.findByRole('button', { name: MATCH_ROW });

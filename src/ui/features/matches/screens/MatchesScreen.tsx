@@ -10,8 +10,8 @@ import {
   Screen,
   screenStyles,
   TabHeader,
+  type IconName,
 } from '@ui/shared/components';
-import type { IconName } from '@ui/shared/components';
 import { spacing, useTheme } from '@ui/shared/theme';
 
 import { FormCard } from '../components/list/FormCard';

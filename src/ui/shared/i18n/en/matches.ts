@@ -138,6 +138,8 @@ const detail = {
     undoTurn: 'Undo',
     turn: 'Turn it',
     offPitch: 'This route doesn’t fit on a pitch',
+    offPitchNote:
+      'This route doesn’t fit on a pitch. If it includes your way there or home, trim that off.',
     heatmapSummary: {
       left: 'Heatmap. You spent the most time in the third at the left end.',
       middle: 'Heatmap. You spent the most time in the middle third.',

@@ -108,6 +108,11 @@ export function PitchCard({
         isDisabled={isOffPitch}
       />
       {renderView()}
+      {isOffPitch && (
+        <AppText variant="caption" color="secondary">
+          {t('pitch.offPitchNote')}
+        </AppText>
+      )}
       <View style={styles.footer}>
         <View style={styles.line}>
           {hasHalves ? (
@@ -119,7 +124,7 @@ export function PitchCard({
             />
           ) : (
             <AppText variant="caption" color="secondary" style={styles.note}>
-              {report && t(isOffPitch ? 'pitch.offPitch' : 'pitch.wholeMatch')}
+              {report && t('pitch.wholeMatch')}
             </AppText>
           )}
           <PrivacyNote />

@@ -84,7 +84,7 @@ export function SprintsView({
           d={trailPath}
           fill="none"
           stroke={pitchColors.route}
-          strokeOpacity={0.3}
+          strokeOpacity={selected ? 0.12 : 0.3}
           strokeWidth={2}
         />
         <SprintLayer

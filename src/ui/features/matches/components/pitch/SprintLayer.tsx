@@ -8,7 +8,7 @@ import { buildArrowheadsPath, buildLinesPath } from './linePaths';
 
 const STYLES = {
   normal: { stroke: pitchColors.highlight, strokeWidth: 7, strokeOpacity: 1 },
-  dimmed: { stroke: pitchColors.highlight, strokeWidth: 6, strokeOpacity: 0.3 },
+  dimmed: { stroke: pitchColors.highlight, strokeWidth: 6, strokeOpacity: 0.45 },
   selected: { stroke: pitchColors.sprint, strokeWidth: 12, strokeOpacity: 1 },
 } as const;
 
