@@ -25,7 +25,7 @@ internal class ActiveMatch(val recorder: Recorder) {
     val ongoingMatch: OngoingMatch
         get() = OngoingMatch(
             timerOriginBootMs = recorder.toBootMs(recorder.log.pausedSec),
-            pausedAtBootMs = (recorder.log.endSec ?: recorder.log.pauseStartSec)?.let(recorder::toBootMs),
+            stoppedTimerMs = (recorder.durationSec * 1000L).takeIf { recorder.phase != Phase.Recording },
             alert = LivePrompt.LONG_PAUSE.title.takeIf { recorder.isPausePromptDue },
             wakeUpAtBootMs = recorder.toBootMs(lastBatchDeadlineSec ?: recorder.nextDeadlineSec),
         )

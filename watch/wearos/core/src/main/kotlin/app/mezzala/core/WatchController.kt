@@ -16,7 +16,6 @@ import app.mezzala.core.screens.createLiveState
 import app.mezzala.core.screens.createSummaryState
 import app.mezzala.core.sensors.ExerciseApi
 import app.mezzala.core.sensors.ExerciseDriver
-import app.mezzala.core.sensors.GpsAvailability
 import app.mezzala.core.sensors.SensorMode
 import app.mezzala.core.sensors.SensorStatus
 import app.mezzala.core.storage.FileStore
@@ -96,7 +95,8 @@ class WatchController(
         this.isForeground = isForeground
         if (!isForeground) return
         recoverMatch()
-        readLink()
+        // Every wrist raise arrives here, and a slow Data Layer must not delay Pause or End.
+        if (activeMatch == null) readLink()
     }
 
     private suspend fun readLink() {
@@ -155,13 +155,15 @@ class WatchController(
         return true
     }
 
-    private fun closeSummary() {
+    private suspend fun closeSummary() {
         val match = endedMatch ?: return
         when {
             match.isSaved -> endedMatch = null
             saveRecording(match.recording) -> match.isSaved = true
             else -> hardware.playHaptic(Haptic.FAILURE)
         }
+        // A process that began with a recovered match has not read the profile yet.
+        readLink()
     }
 
     /** The foreground service starts before the exercise, and stops after the match has been sent. */
@@ -173,7 +175,7 @@ class WatchController(
             hardware.setOngoingMatch(ongoingMatch)
         }
         val mode = match?.sensorMode ?: if (isForeground && endedMatch == null) SensorMode.PREVIEW else SensorMode.OFF
-        if (mode == SensorMode.OFF) sensorStatus.gpsAvailability = GpsAvailability.ACQUIRING
+        if (mode == SensorMode.OFF) sensorStatus.resetGps()
         driver.applyMode(mode, hardware.permissions)
     }
 

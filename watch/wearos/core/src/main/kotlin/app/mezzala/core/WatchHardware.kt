@@ -8,7 +8,8 @@ enum class Haptic { START, PAUSE, RESUME, END, PROMPT, FAILURE }
 data class OngoingMatch(
     /** The instant at which a stopwatch that shows the playing time would have started. */
     val timerOriginBootMs: Long,
-    val pausedAtBootMs: Long?,
+    /** The playing time while the timer is stopped, and null while it runs. */
+    val stoppedTimerMs: Long?,
     /** Replaces the notification's usual text. */
     val alert: String?,
     /** A sleeping watch runs no timer, so an alarm must send [WatchEvent.Tick] at this time. */

@@ -26,7 +26,7 @@ internal class Recorder private constructor(
         get() = log.endSec?.let(Phase::Ended) ?: log.pauseStartSec?.let(Phase::Paused) ?: Phase.Recording
     val elapsedMs: Long get() = clock.bootMs - originBootMs
     val elapsedSec: Int get() = (elapsedMs / 1000).toInt()
-    val durationSec: Int get() = (log.pauseStartSec ?: elapsedSec) - log.pausedSec
+    val durationSec: Int get() = (log.endSec ?: log.pauseStartSec ?: elapsedSec) - log.pausedSec
     val hasWriteFailure: Boolean get() = journal.hasUnwrittenEntries
     val isPausePromptDue: Boolean get() = phase is Phase.Paused && currentPauseSec >= PAUSE_PROMPT_SEC
 

@@ -50,6 +50,12 @@ internal class ExerciseDriver(private val api: ExerciseApi, private val clock: M
             appliedMode = SensorMode.PREVIEW.takeUnless { phase == ExercisePhase.ENDED }
             retryAtBootMs = if (phase == ExercisePhase.ENDED) clock.bootMs + WARM_UP_RESTART_DELAY_MS else 0
         }
+        if (phase == ExercisePhase.IN_PROGRESS && targetMode == SensorMode.RECORDING && !isExerciseRunning) {
+            // A start that timed out has succeeded. A second one would supersede it, and so end the match.
+            isWarmingUp = false
+            isExerciseRunning = true
+            retryAtBootMs = 0
+        }
         if (phase == ExercisePhase.IN_PROGRESS) hasReportedProgress = isExerciseRunning
         if (phase != ExercisePhase.ENDED || !hasReportedProgress) return false
         forgetExercise()

@@ -34,6 +34,11 @@ internal class SensorStatus(private val clock: MatchClock) {
             ?.let { lastHeartRate = it }
     }
 
+    fun resetGps() {
+        gpsAvailability = GpsAvailability.ACQUIRING
+        lastAccuracyM = null
+    }
+
     fun getGpsState(permissions: Permissions): GpsState = when {
         !permissions.location || gpsAvailability == GpsAvailability.DISABLED -> GpsState.OFF
         gpsAvailability == GpsAvailability.ACQUIRING -> GpsState.SEARCHING

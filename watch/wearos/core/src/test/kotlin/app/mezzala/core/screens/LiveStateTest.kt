@@ -106,4 +106,24 @@ class LiveStateTest {
 
         assertNull(watch.hardware.ongoingMatches.last())
     }
+
+    @Test
+    fun `the stopwatch of the ongoing activity stays stopped after a reboot during a pause`() {
+        watch.play(60)
+        watch.send(WatchEvent.Pause)
+
+        watch.reboot(downtimeSec = 300)
+        watch.openApp()
+
+        assertEquals(60_000, watch.hardware.ongoingMatches.last()?.stoppedTimerMs)
+    }
+
+    @Test
+    fun `returning to the foreground during a match does not wait for the Data Layer`() {
+        val callCount = watch.link.callCount
+
+        watch.openApp()
+
+        assertEquals(callCount, watch.link.callCount)
+    }
 }

@@ -88,4 +88,16 @@ class StartStateTest {
 
         assertEquals("Another workout is running. Start will end it", watch.start.warning)
     }
+
+    @Test
+    fun `a weak fix from an earlier session does not affect a new warm-up`() {
+        watch.player.accuracyM = 35.0
+        acquireGps()
+        watch.send(WatchEvent.ForegroundChanged(false))
+
+        watch.openApp()
+        watch.send(WatchEvent.GpsAvailabilityChanged(GpsAvailability.ACQUIRED))
+
+        assertEquals(GpsState.READY, watch.start.gps)
+    }
 }

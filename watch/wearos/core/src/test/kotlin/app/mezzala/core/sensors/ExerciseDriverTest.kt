@@ -5,8 +5,11 @@ import app.mezzala.core.recorder.Journal
 import app.mezzala.core.support.ALL_DENIED
 import app.mezzala.core.support.ALL_GRANTED
 import app.mezzala.core.support.TestWatch
+import kotlinx.coroutines.runBlocking
 import kotlin.test.Test
 import kotlin.test.assertEquals
+import kotlin.test.assertFalse
+import kotlin.test.assertNull
 import kotlin.test.assertTrue
 
 class ExerciseDriverTest {
@@ -110,5 +113,19 @@ class ExerciseDriverTest {
 
         assertEquals((2..10).toList(), watch.sentRecording.trackPoints.map { it.t })
         assertTrue(watch.sentRecording.locationGranted)
+    }
+
+    @Test
+    fun `a start that succeeds after its timeout is not repeated`() {
+        watch.exercise.isFailing = true
+        watch.startMatch()
+        watch.exercise.isFailing = false
+
+        runBlocking { watch.exercise.startExercise(ExercisePlan(ExerciseKind.SOCCER, Sensor.entries.toSet())) }
+        watch.exercise.calls.clear()
+        watch.play(60)
+
+        assertFalse("start" in watch.exercise.calls)
+        assertNull(watch.live.warning)
     }
 }

@@ -75,6 +75,7 @@ class MemoryStore : FileStore {
 class FakePhoneLink : PhoneLink {
     var profile: String? = null
     var isFailing = false
+    var callCount = 0
     var sendCount = 0
     val assets = mutableMapOf<String, ByteArray>()
     val receipts = mutableSetOf<String>()
@@ -97,6 +98,8 @@ class FakePhoneLink : PhoneLink {
         acknowledgements -= matchId
     }
 
-    private fun <Value> respond(getResult: () -> Value) =
-        if (isFailing) throw IOException("Play services is unavailable") else getResult()
+    private fun <Value> respond(getResult: () -> Value): Value {
+        callCount++
+        return if (isFailing) throw IOException("Play services is unavailable") else getResult()
+    }
 }

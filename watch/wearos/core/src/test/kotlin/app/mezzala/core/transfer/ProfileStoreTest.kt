@@ -48,4 +48,17 @@ class ProfileStoreTest {
 
         assertTrue(watch.start.canStart)
     }
+
+    @Test
+    fun `Start is enabled after a recovered match`() {
+        receiveProfile(MALE_PROFILE)
+        watch.startMatch()
+        watch.killProcess()
+        watch.openApp()
+
+        watch.endMatch()
+        watch.send(WatchEvent.CloseSummary)
+
+        assertTrue(watch.start.canStart)
+    }
 }
