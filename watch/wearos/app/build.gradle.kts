@@ -52,6 +52,8 @@ dependencies {
     implementation(libs.compose.foundation)
     implementation(libs.compose.icons)
     implementation(libs.coroutines.play.services)
+    // Play services brings a version below 1.3.0, with which registerForActivityResult fails release lint.
+    implementation(libs.fragment)
     // Health Services has ListenableFuture in its public API.
     implementation(libs.guava)
     implementation(libs.health.services)
