@@ -1,6 +1,7 @@
 import { loadRecording } from '@data/recordings/loadRecording';
 import { deleteAccount } from '@data/session/deleteAccount';
 import { signOut } from '@data/session/session';
+import { getBackupSummary } from '@data/sync/backupSummary';
 
 import { signIn } from '../contract/harness';
 import { uploadMatch } from '../contract/uploadMatch';
@@ -200,6 +201,23 @@ describe('account deletion', () => {
       code: 'network_error',
     });
     expect((await readBackup(account)).matches).toHaveLength(2);
+  });
+
+  test('a phone in the middle of a restore keeps the figures, and waits for no upload', async () => {
+    const { first, account } = await startSyncedPhones();
+    const phone = await startPhone();
+    phone.network.setFault('GET /matches/*/recording', refuseConnection);
+    await phone.signIn(account.email);
+    await deleteAccount(first.context, KEEP_DATA);
+    await phone.sync();
+    await phone.signIn();
+    expect(await phone.listMatchIds()).toEqual([recording.id]);
+    expect(await getBackupSummary(phone.context)).toMatchObject({
+      matchCount: 0,
+      pendingUploadCount: 0,
+      pendingDownloadCount: 0,
+      unrecoverableCount: 1,
+    });
   });
 
   test('an upload that keeps failing does not block it', async () => {

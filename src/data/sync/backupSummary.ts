@@ -2,8 +2,9 @@ import type { AppContext } from '../context';
 import { readLifetimeTotals } from '../matches/lifetimeStats';
 
 export interface BackupSummary {
+  /** The visible matches that the backup holds or will hold. */
   matchCount: number;
-  /** Matches that the server does not have. */
+  /** Matches that the server does not have yet. */
   pendingUploadCount: number;
   /** Matches with an unsent edit, and unsent deletions. */
   pendingChangeCount: number;
@@ -13,23 +14,39 @@ export interface BackupSummary {
   unrecoverableCount: number;
 }
 
+interface QueueCounts {
+  newCount: number;
+  editedCount: number;
+  deletedCount: number;
+  downloadCount: number;
+  /**
+   * Matches whose account was deleted elsewhere before their recording had been downloaded. They
+   * keep their figures, but can be neither completed nor uploaded.
+   */
+  summaryOnlyCount: number;
+  unrecoverableCount: number;
+}
+
 export async function getBackupSummary({
   gateways: { database },
 }: AppContext): Promise<BackupSummary> {
   const { matchCount } = await readLifetimeTotals(database);
-  const [counts] = await database.execute<Omit<BackupSummary, 'matchCount'>>(
-    `SELECT count(*) - count(revision) AS pendingUploadCount,
-       count(revision) + (
-         SELECT count(*) FROM tombstones
-         WHERE is_unsent AND owner_id = (SELECT id FROM last_account)
-       ) AS pendingChangeCount,
-       (
-         SELECT count(*) FROM pending_downloads CROSS JOIN visible_matches ON id = match_id
-       ) AS pendingDownloadCount,
-       (
-         SELECT count(*) FROM matches WHERE sync_state <> 'synced' AND revision IS NULL
-       ) AS unrecoverableCount
-     FROM visible_matches WHERE sync_state <> 'synced'`,
+  const [counts] = await database.execute<QueueCounts>(
+    `SELECT * FROM
+       (SELECT count(*) - count(revision) AS newCount, count(revision) AS editedCount
+        FROM visible_matches WHERE sync_state <> 'synced'),
+       (SELECT count(*) AS deletedCount
+        FROM tombstones WHERE is_unsent AND owner_id = (SELECT id FROM last_account)),
+       (SELECT count(revision) AS downloadCount, count(*) - count(revision) AS summaryOnlyCount
+        FROM pending_downloads CROSS JOIN visible_matches ON id = match_id),
+       (SELECT count(*) AS unrecoverableCount
+        FROM matches WHERE sync_state <> 'synced' AND revision IS NULL)`,
   );
-  return { matchCount, ...counts };
+  return {
+    matchCount: matchCount - counts.summaryOnlyCount,
+    pendingUploadCount: counts.newCount - counts.summaryOnlyCount,
+    pendingChangeCount: counts.editedCount + counts.deletedCount,
+    pendingDownloadCount: counts.downloadCount,
+    unrecoverableCount: counts.unrecoverableCount,
+  };
 }

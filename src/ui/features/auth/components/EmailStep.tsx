@@ -12,6 +12,7 @@ import { showErrorToast } from '@ui/shared/errorToast';
 import { createThemedStyles, spacing } from '@ui/shared/theme';
 
 import type { EmailStepModel } from '../hooks/useSignInModel';
+import { AccountBenefits } from './AccountBenefits';
 import { OfflineBanner } from './OfflineBanner';
 import { SignInStep } from './SignInStep';
 
@@ -77,6 +78,7 @@ export function EmailStep(model: EmailStepModel): ReactElement {
           ))}
         </View>
       )}
+      <AccountBenefits />
     </SignInStep>
   );
 }

@@ -1,7 +1,7 @@
 export const auth = {
   email: {
     title: 'Keep every match',
-    body: 'Sign in to back up your matches and play with your team. Your routes stay yours alone.',
+    body: 'Sign in to back up your matches and play with your team.',
     label: 'Email',
     placeholder: 'you@example.com',
     hint: 'We’ll email you a 6-digit code. No password needed.',
@@ -9,6 +9,11 @@ export const auth = {
     send: 'Send code',
     or: 'or',
     provider: { apple: 'Continue with Apple', google: 'Continue with Google' },
+    benefits: {
+      backup: 'Your whole history on any phone you sign in to.',
+      teams: 'Team scoreboards, sessions and rankings.',
+      privacy: 'Teammates never see your route or heatmap.',
+    },
   },
   offline: {
     title: 'You’re offline',
@@ -36,7 +41,7 @@ export const auth = {
   },
   finished: {
     title: 'You’re signed in',
-    body: 'From now on your matches are backed up by themselves.',
+    body: 'From now on your matches are backed up automatically.',
     busyBody: 'You can leave this screen. Your backup carries on while Mezzala is open.',
   },
   backup: {
