@@ -5,6 +5,7 @@ import { MatchesScreen } from '@ui/features/matches';
 import { ProfileScreen } from '@ui/features/profile';
 import { RankingsScreen } from '@ui/features/rankings';
 import { TeamScreen, useTeamNotifications } from '@ui/features/teams';
+import { useOpenedFiles } from '@ui/features/transfer';
 import type { TabParams } from '@ui/shared/navigation';
 
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactElement {
+  useOpenedFiles();
   useTeamNotifications();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>

@@ -33,6 +33,12 @@ import {
   SessionFormScreen,
   TeamDetailScreen,
 } from '@ui/features/teams';
+import {
+  ArchiveScreen,
+  ImportScreen,
+  ShareMatchScreen,
+  ShareScoreboardScreen,
+} from '@ui/features/transfer';
 import type { RootStackParams } from '@ui/shared/navigation';
 
 import { MainTabs } from './MainTabs';
@@ -64,6 +70,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="TrimMatch" component={TrimMatchScreen} />
             <Stack.Screen name="AdjustPitch" component={AdjustPitchScreen} />
             <Stack.Screen name="InboxProblems" component={InboxProblemsScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Archive" component={ArchiveScreen} />
+            <Stack.Screen name="ShareMatch" component={ShareMatchScreen} />
+            <Stack.Screen name="ShareScoreboard" component={ShareScoreboardScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
