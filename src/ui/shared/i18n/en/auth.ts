@@ -1,7 +1,7 @@
 export const auth = {
   email: {
     title: 'Keep every match',
-    body: 'Sign in to back up your matches and play with your team.',
+    body: 'Sign in to back up your matches and join a team.',
     label: 'Email',
     placeholder: 'you@example.com',
     hint: 'We’ll email you a 6-digit code. No password needed.',
@@ -10,7 +10,7 @@ export const auth = {
     or: 'or',
     provider: { apple: 'Continue with Apple', google: 'Continue with Google' },
     benefits: {
-      backup: 'Your whole history on any phone you sign in to.',
+      backup: 'Your whole history, on any phone.',
       teams: 'Team scoreboards, sessions and rankings.',
       privacy: 'Teammates never see your route or heatmap.',
     },
