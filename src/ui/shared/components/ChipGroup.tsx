@@ -39,7 +39,12 @@ export function ChipGroup<Value extends string | number>({
 
 const useStyles = createThemedStyles(colors => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
   chip: {
     alignItems: 'center',
     paddingHorizontal: spacing.md,

@@ -37,6 +37,8 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'onAccent' : 'text'}
                 align="center"
                 maxFontSizeMultiplier={1.4}
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </AppText>

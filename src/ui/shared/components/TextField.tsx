@@ -63,7 +63,7 @@ export function CodeField({ value, onChangeText, ...props }: CodeFieldProps): Re
   return (
     <TextField
       inputMode="numeric"
-      placeholder="000 000"
+      placeholder="––– –––"
       maxFontSizeMultiplier={1.3}
       {...props}
       value={masked.value}

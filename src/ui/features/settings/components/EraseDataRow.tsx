@@ -12,7 +12,7 @@ export function EraseDataRow(): ReactElement {
   const { t } = useTranslation('settings');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isSignedIn = useAppSelector(selectAccountId) !== null;
-  const unrecoverableCount = useGetBackupSummaryQuery().data?.unrecoverableCount ?? 0;
+  const { unrecoverableCount = 0, pendingChangeCount = 0 } = useGetBackupSummaryQuery().data ?? {};
   const [eraseDeviceData, { isLoading, error }] = useEraseDeviceDataMutation();
   return (
     <>
@@ -38,6 +38,9 @@ export function EraseDataRow(): ReactElement {
             title={t('erase.loss', { count: unrecoverableCount })}
             body={t('erase.lossAdvice')}
           />
+        )}
+        {pendingChangeCount > 0 && (
+          <Banner icon="alert" title={t('erase.unsent')} body={t('erase.unsentAdvice')} />
         )}
       </ConfirmSheet>
     </>

@@ -21,6 +21,8 @@ export const settings = {
       'You’ll be signed out, and your profile, settings and matches are removed from this phone. Your backup and teams stay in your account.',
     loss_one: '1 match exists only on this phone',
     loss_other: '{{count}} matches exist only on this phone',
+    unsent: 'Some changes haven’t reached your backup',
+    unsentAdvice: 'They’ll be lost, including any deletion or change to “Only me”.',
     lossAdvice: 'Export your matches first if you want to keep them.',
     confirm: 'Erase everything',
   },
