@@ -71,7 +71,7 @@ export function createTestGateways(options: TestGatewayOptions = {}) {
     share: createShareStandIn(async () => Uint8Array.from(PNG_SIGNATURE)),
     tokenStorage: createTokenStandIn(createMemoryStore()),
     watch: createWatchStandIn(switches),
-  } satisfies Gateways;
+  } satisfies Record<keyof Gateways, unknown>;
 
   return { ...gateways, switches };
 }
