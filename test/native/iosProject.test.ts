@@ -153,10 +153,11 @@ describe('the watch app', () => {
     expect(watch.settings[0].PRODUCT_BUNDLE_IDENTIFIER).toBe(`${phoneId}.watchkitapp`);
   });
 
-  test('may run a workout and location updates in the background', () => {
+  test('may run a workout, haptics and location updates in the background', () => {
     expect(watch.info).toMatchObject({
       WKBackgroundModes: ['workout-processing'],
-      UIBackgroundModes: ['location'],
+      // Apple requires `audio` of an app that plays haptics during a workout session.
+      UIBackgroundModes: ['audio', 'location'],
     });
   });
 
