@@ -30,7 +30,10 @@ export interface MissingRecordings {
   error: AppError;
 }
 
-async function listMatchIds({ gateways }: AppContext, table: string): Promise<string[]> {
+async function listMatchIds(
+  { gateways }: AppContext,
+  table: 'recordings' | 'pending_downloads',
+): Promise<string[]> {
   const rows = await gateways.database.execute<{ id: string }>(
     `SELECT id FROM visible_matches WHERE id IN (SELECT match_id FROM ${table})
      ORDER BY started_at_ms, id`,
@@ -59,7 +62,11 @@ export async function downloadMissingRecordings(
     }
   }
   const missingCount = (await listMatchIds(context, 'pending_downloads')).length;
-  return error && missingCount > 0 ? { missingCount, error } : null;
+  if (missingCount === 0) return null;
+  // Without an error, these are matches that the change feed has added meanwhile.
+  return error
+    ? { missingCount, error }
+    : downloadMissingRecordings(context, { signal, onProgress });
 }
 
 function createManifest(

@@ -34,6 +34,8 @@ export class ImportBatch {
   private readonly listeners = new Set<() => void>();
   private nextKey = 0;
   private isProcessing = false;
+  /** Ends the wait for the current file, which a cloud provider can take minutes to deliver. */
+  private abandonRead: (() => void) | null = null;
 
   constructor(private readonly context: AppContext) {}
 
@@ -73,6 +75,7 @@ export class ImportBatch {
 
   /** Unread files are skipped, and confirmed ones wait for a new confirmation. */
   cancel(): void {
+    this.abandonRead?.();
     this.mapItems(item => {
       if (item.status === 'queued') return { key: item.key, name: item.name, status: 'cancelled' };
       return item.status === 'confirmed' ? { ...item, status: 'ready' } : item;
@@ -85,6 +88,7 @@ export class ImportBatch {
 
   /** Stops after the current file and forgets every item. Stored matches stay. */
   clear(): void {
+    this.abandonRead?.();
     this.updateState(EMPTY_STATE);
   }
 
@@ -120,9 +124,9 @@ export class ImportBatch {
   }
 
   private async readItem(queuedItem: ImportItem, file: InputFile): Promise<void> {
-    const result = await readImportFile(this.context, file);
-    // A cancellation has replaced or removed the item.
-    if (!this.state.items.includes(queuedItem)) return;
+    const abandonment = new Promise<null>(resolve => (this.abandonRead = () => resolve(null)));
+    const result = await Promise.race([readImportFile(this.context, file), abandonment]);
+    if (result === null) return;
     const { key, name } = queuedItem;
     const replacement =
       result.status === 'unpacked' ? this.createItems(result.files) : { key, name, ...result };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchDetail } from '@data/matches/matchQueries';
@@ -35,24 +35,41 @@ function HeatmapRow({ state }: { state: HeatmapState }): ReactElement {
 function ShareMatchView(detail: MatchDetail): ReactElement {
   const { t } = useTranslation('transfer');
   const { playerName, heatPaths, route } = useShareMatchModel(detail);
+  const { match } = detail;
+  const [isTitleShown, setIsTitleShown] = useState(true);
   const [cardRef, sharing] = useCardSharing('mezzala-match.png');
   return (
     <Screen
       header={<ScreenHeader title={t('share.matchTitle')} />}
       footer={<Button icon="share-variant" label={t('share.image')} {...sharing} />}
     >
-      <MatchCard ref={cardRef} match={detail.match} playerName={playerName} heatPaths={heatPaths} />
+      <MatchCard
+        ref={cardRef}
+        match={isTitleShown ? match : { ...match, title: null }}
+        playerName={playerName}
+        heatPaths={heatPaths}
+      />
       <PrivacyNote icon="shield-check-outline" text={t('share.matchPrivacy')} />
-      {route && (
+      {(route || match.title !== null) && (
         <RowGroup>
-          <HeatmapRow state={route.heatmap} />
-          <ListRow
-            icon="map-marker-path"
-            title={t('share.gpx')}
-            subtitle={t('share.gpxDescription')}
-            isDisabled={route.gpxExport.isBusy}
-            onPress={route.gpxExport.onPress}
-          />
+          {route && <HeatmapRow state={route.heatmap} />}
+          {match.title !== null && (
+            <SwitchRow
+              icon="format-title"
+              title={t('share.title')}
+              isOn={isTitleShown}
+              onChange={setIsTitleShown}
+            />
+          )}
+          {route && (
+            <ListRow
+              icon="map-marker-path"
+              title={t('share.gpx')}
+              subtitle={t('share.gpxDescription')}
+              isDisabled={route.gpxExport.isBusy}
+              onPress={route.gpxExport.onPress}
+            />
+          )}
         </RowGroup>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,11 +39,11 @@ function ArchiveContents({
     <>
       <ArchiveCard
         icon="archive-arrow-down-outline"
-        title={joinDetails(
+        title={t('matches', { count: manifest.matches.length })}
+        subtitle={joinDetails(
           manifest.profile?.displayName ?? null,
-          t('matches', { count: manifest.matches.length }),
+          t('restore.exportedOn', { date }),
         )}
-        subtitle={t('restore.exportedOn', { date })}
       >
         <AppText color="secondary">{t('restore.keepsMatches')}</AppText>
       </ArchiveCard>
@@ -121,9 +121,14 @@ interface RestoreViewProps {
 export function RestoreView({ file, onClose }: RestoreViewProps): ReactElement {
   const { t } = useTranslation(['transfer', 'common']);
   const model = useRestoreModel(file);
+  // Going back during a restore stops it and shows how far it got.
+  const stop = model.status === 'ready' && model.progress ? model.stop : null;
+  usePreventRemove(stop !== null, () => stop?.());
   return (
     <Screen
-      header={<ScreenHeader title={t('restore.title')} subtitle={file.name} onBack={onClose} />}
+      header={
+        <ScreenHeader title={t('restore.title')} subtitle={file.name} onBack={stop ?? onClose} />
+      }
       footer={model.status === 'ready' && <RestoreFooter {...model} />}
     >
       {model.status === 'loading' && (

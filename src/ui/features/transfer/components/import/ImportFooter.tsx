@@ -33,6 +33,13 @@ export function ImportFooter({
       return <Button label={label} onPress={() => batch.confirm()} />;
     }
     case 'done':
-      return <Button label={t('common:done')} onPress={navigation.goBack} />;
+      return (
+        <>
+          {phase.counts.imported === 0 && (
+            <Button variant="secondary" label={t('import.chooseOther')} {...picker} />
+          )}
+          <Button label={t('common:done')} onPress={navigation.goBack} />
+        </>
+      );
   }
 }

@@ -78,13 +78,17 @@ function ItemDescription({ item }: { item: ImportItem }): ReactElement {
           {session ? formatMatchDate(session, 'dayWithYear') : item.name}
         </AppText>
         {session && (
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
-            {joinDetails(
-              formatMatchDate(session, 'time'),
-              formatMetric('durationSec', session.durationSec, matchText),
-              item.name,
-            )}
-          </AppText>
+          <>
+            <AppText variant="caption" color="secondary">
+              {joinDetails(
+                formatMatchDate(session, 'time'),
+                formatMetric('durationSec', session.durationSec, matchText),
+              )}
+            </AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+              {item.name}
+            </AppText>
+          </>
         )}
         <ItemStatus item={item} />
       </View>

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppIcon } from '@ui/shared/components';
-import { pitchColors, radii } from '@ui/shared/theme';
+import { darkColors, pitchColors, radii } from '@ui/shared/theme';
 
 import { CARD_SIZE, useCardScale } from './cardLayout';
 import { CardText } from './CardText';
 
 const STRIPES_PATH = 'M72 0h72v450H72zM216 0h72v450h-72z';
+
+const MAX_LARGE_HEADING_LENGTH = 20;
 
 interface CardFrameProps {
   /** The view to capture. */
@@ -19,6 +21,8 @@ interface CardFrameProps {
   playerName: string;
   /** Drawn beside the heading. */
   badge?: ReactNode;
+  /** `night` sets off content that is itself a pitch. */
+  backdrop?: 'grass' | 'night';
   children: ReactNode;
 }
 
@@ -29,27 +33,35 @@ export function CardFrame({
   details,
   playerName,
   badge,
+  backdrop = 'grass',
   children,
 }: CardFrameProps): ReactElement {
   const { t } = useTranslation('transfer');
   const scale = useCardScale();
+  const isHeadingLong = heading.length > MAX_LARGE_HEADING_LENGTH;
   const { width, height } = CARD_SIZE;
   const size = { width: scale(width), height: scale(height) };
   return (
     <View style={styles.preview}>
       {/* Android removes a view that only affects layout, and a removed view cannot be captured. */}
-      <View ref={ref} collapsable={false} testID="share-card" style={[styles.card, size]}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
-            <Path d={STRIPES_PATH} fill={pitchColors.stripe} fillOpacity={0.55} />
-          </Svg>
-        </View>
+      <View ref={ref} collapsable={false} testID="share-card" style={[styles[backdrop], size]}>
+        {backdrop === 'grass' && (
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
+              <Path d={STRIPES_PATH} fill={pitchColors.stripe} fillOpacity={0.55} />
+            </Svg>
+          </View>
+        )}
         <View
           style={[styles.content, { paddingHorizontal: scale(22), paddingVertical: scale(18) }]}
         >
           <View style={[styles.row, { gap: scale(12) }]}>
             <View style={styles.fill}>
-              <CardText size={24} font="extraBold">
+              <CardText
+                size={isHeadingLong ? 16 : 24}
+                numberOfLines={isHeadingLong ? 2 : 1}
+                font="extraBold"
+              >
                 {heading}
               </CardText>
               <CardText size={14} font="semiBold" color="secondary">
@@ -76,7 +88,8 @@ export function CardFrame({
 
 const styles = StyleSheet.create({
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.card },
-  card: { backgroundColor: pitchColors.grass },
+  grass: { backgroundColor: pitchColors.grass },
+  night: { backgroundColor: darkColors.surface },
   content: { flex: 1, justifyContent: 'space-between' },
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },

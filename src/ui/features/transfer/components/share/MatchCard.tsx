@@ -1,12 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import type { View } from 'react-native';
 
 import type { Metric } from '@domain/comparison';
 import type { Match } from '@domain/types';
 import { formatMetric, HeatLayer, joinDetails, Pitch, useMatchText } from '@ui/features/matches';
 import { formatMatchDate } from '@ui/shared/format';
-import { pitchColors } from '@ui/shared/theme';
 
 import { CardFigures } from './CardFigures';
 import { CardFrame } from './CardFrame';
@@ -40,13 +39,14 @@ export function MatchCard({ ref, match, playerName, heatPaths }: MatchCardProps)
         formatMetric('durationSec', match.durationSec, t),
       )}
       playerName={playerName}
+      backdrop={heatPaths ? 'night' : 'grass'}
       badge={heatPaths && <CardScore score={score} diameter={56} />}
     >
       {heatPaths ? (
         <Pitch
           sport={match.sport}
           label={transferText('share.heatmapLabel')}
-          style={[styles.pitch, { borderRadius: scale(14) }]}
+          style={{ borderRadius: scale(14) }}
         >
           <HeatLayer paths={heatPaths} />
         </Pitch>
@@ -61,7 +61,3 @@ export function MatchCard({ ref, match, playerName, heatPaths }: MatchCardProps)
     </CardFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  pitch: { borderWidth: 1, borderColor: pitchColors.panel },
-});
