@@ -27,7 +27,8 @@ _CONNECTION_ERRORS = (
 
 def is_database_unavailable(error: Exception) -> bool:
     if isinstance(error, exc.DBAPIError):
-        return error.connection_invalidated
+        driver_error = error.orig and error.orig.__cause__
+        return error.connection_invalidated or isinstance(driver_error, _CONNECTION_ERRORS)
     return isinstance(error, _CONNECTION_ERRORS)
 
 

@@ -22,9 +22,12 @@ def add_name_suffix(database_url: str, suffix: str) -> str:
     return parts._replace(path=f"{parts.path}_{suffix}").geturl()
 
 
+def _get_database_name(database_url: str) -> str:
+    return unquote(urlsplit(database_url).path.removeprefix("/"))
+
+
 def _quote_database_name(database_url: str) -> str:
-    name = unquote(urlsplit(database_url).path.removeprefix("/"))
-    return '"' + name.replace('"', '""') + '"'
+    return '"' + _get_database_name(database_url).replace('"', '""') + '"'
 
 
 @asynccontextmanager
@@ -44,9 +47,13 @@ def create_alembic_config(database_url: str) -> Config:
 
 async def drop_database(database_url: str) -> None:
     async with _connect_to_server(database_url) as connection:
+        # WITH (FORCE) fails for an ordinary role while autovacuum is working in the database.
         await connection.execute(
-            f"DROP DATABASE IF EXISTS {_quote_database_name(database_url)} WITH (FORCE)"
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = $1 AND usename = current_user AND backend_type = 'client backend'",
+            _get_database_name(database_url),
         )
+        await connection.execute(f"DROP DATABASE IF EXISTS {_quote_database_name(database_url)}")
 
 
 async def prepare_database(database_url: str) -> None:

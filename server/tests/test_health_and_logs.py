@@ -1,5 +1,6 @@
 """Health checks, outages and logs."""
 
+import asyncio
 import json
 import logging
 
@@ -10,7 +11,7 @@ from app.logs import configure_logging
 from tests.support.client import get_error
 from tests.support.harness import create_settings
 from tests.support.payloads import build_figures, build_match
-from tests.support.servers import reserve_port
+from tests.support.servers import reserve_port, wait_for_blocked_transactions
 from tests.support.sockets import open_socket
 
 UNAVAILABLE = (503, "service_unavailable")
@@ -58,10 +59,23 @@ async def test_dropped_connection_fails_one_request_and_then_recovers(harness):
         assert await client.get("/ready") == {"status": "ok"}
 
 
+async def test_cancelled_statement_is_reported_as_temporary(harness, player):
+    async with harness.open_connection() as connection, connection.transaction():
+        await connection.execute("LOCK TABLE auth_session")
+        request = asyncio.create_task(player.send("GET", "/me"))
+        await wait_for_blocked_transactions(harness, 1)
+        await connection.execute(
+            "SELECT pg_cancel_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+
+        assert get_error(await request) == UNAVAILABLE
+
+
 async def test_failed_commit_is_not_acknowledged(harness, player):
     async with harness.open_connection() as connection:
         await connection.execute(
-            "ALTER TABLE match ADD CONSTRAINT one_title UNIQUE (title) DEFERRABLE INITIALLY DEFERRED"
+            "ALTER TABLE match ADD CONSTRAINT one_title UNIQUE (title) INITIALLY DEFERRED"
         )
         try:
             await player.upload_match(title="Same")

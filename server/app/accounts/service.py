@@ -1,15 +1,29 @@
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
+from sqlalchemy import text
 from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.accounts.models import AccountRecord
 from app.accounts.schemas import Account, AccountProfile
+from app.database import execute_sql
 from app.errors import AccountDeletedError
 from app.live.events import publish_team_changes
 from app.live.schemas import TeamTopic
 from app.teams.locks import lock_player_teams
+
+# This lock mode does not block the foreign-key checks of teammates' writes.
+_LOCK_ACCOUNT = text(
+    "SELECT email, display_name FROM account WHERE id = :account_id FOR NO KEY UPDATE"
+)
+
+
+class LockedAccount(NamedTuple):
+    email: str | None
+    display_name: str | None
 
 
 def convert_account(account: AccountRecord) -> Account:
@@ -24,12 +38,11 @@ async def get_account(database: AsyncSession, account_id: UUID) -> Account:
     return convert_account(account)
 
 
-async def lock_account(database: AsyncSession, account_id: UUID) -> AccountRecord:
-    """FOR NO KEY UPDATE, which does not block the foreign-key checks of teammates' writes."""
-    account = await database.get(AccountRecord, account_id, with_for_update={"key_share": True})
+async def lock_account(database: AsyncSession, account_id: UUID) -> LockedAccount:
+    account = (await execute_sql(database, _LOCK_ACCOUNT, account_id=account_id)).first()
     if account is None:
         raise AccountDeletedError
-    return account
+    return LockedAccount(*account)
 
 
 async def get_or_create_account(
@@ -55,6 +68,9 @@ async def update_profile(
     if account.display_name != profile.display_name:
         team_ids = await lock_player_teams(database, account_id)
         await publish_team_changes(database, dict.fromkeys(team_ids, tuple(TeamTopic)))
-    account.sqlmodel_update(profile.model_dump(by_alias=False))
-    await database.flush()
-    return convert_account(account)
+    await database.exec(
+        update(AccountRecord)
+        .where(col(AccountRecord.id) == account_id)
+        .values(display_name=profile.display_name, gender=profile.gender)
+    )
+    return Account(id=account_id, email=account.email, profile=profile)

@@ -35,6 +35,10 @@ _UPDATE_MATCH = update(MatchRecord).where(_IS_REQUESTED_MATCH).returning(MatchRe
 _DELETE_MATCH = delete(MatchRecord).where(_IS_REQUESTED_MATCH)
 _INSERT_RECORDING = insert(MatchRecording)
 _INSERT_TOMBSTONE = insert(MatchTombstone)
+_IS_KNOWN_ID = text("""
+    SELECT EXISTS (SELECT FROM match WHERE owner_id = :viewer_id AND id = :match_id)
+        OR EXISTS (SELECT FROM match_tombstone WHERE owner_id = :viewer_id AND id = :match_id)
+""")
 _SELECT_TOMBSTONE = text(
     "SELECT EXISTS (SELECT FROM match_tombstone WHERE owner_id = :viewer_id AND id = :match_id)"
 )
@@ -44,9 +48,9 @@ async def create_match(
     database: AsyncSession, owner_id: UUID, upload: MatchUpload, recording: bytes, now: datetime
 ) -> StoredMatch:
     await lock_account(database, owner_id)
-    if existing := await _find_match(database, owner_id, upload.id):
-        return convert_row(existing)
-    await _reject_deleted_match(database, owner_id, upload.id)
+    is_known = await execute_sql(database, _IS_KNOWN_ID, viewer_id=owner_id, match_id=upload.id)
+    if is_known.scalar_one():
+        return convert_row(await _get_match(database, owner_id, upload.id))
 
     revision = await allocate_revision(database, owner_id)
     result = await execute_sql(
@@ -70,10 +74,7 @@ async def edit_match(
     database: AsyncSession, owner_id: UUID, match_id: UUID, edit: MatchEdit, now: datetime
 ) -> StoredMatch:
     await lock_account(database, owner_id)
-    previous = await _find_match(database, owner_id, match_id)
-    if previous is None:
-        await _reject_deleted_match(database, owner_id, match_id)
-        raise NotFoundError("Match")
+    previous = await _get_match(database, owner_id, match_id)
     changes = _resolve_changes(previous, edit)
     if not changes:
         return convert_row(previous)
@@ -123,8 +124,7 @@ async def delete_match(
 async def get_recording(database: AsyncSession, owner_id: UUID, match_id: UUID) -> bytes:
     recording = await database.get(MatchRecording, (owner_id, match_id))
     if recording is None:
-        await _reject_deleted_match(database, owner_id, match_id)
-        raise NotFoundError("Match")
+        raise await _create_missing_match_error(database, owner_id, match_id)
     return recording.content
 
 
@@ -133,11 +133,21 @@ async def _find_match(database: AsyncSession, owner_id: UUID, match_id: UUID) ->
     return result.first()
 
 
+async def _get_match(database: AsyncSession, owner_id: UUID, match_id: UUID) -> Row[Any]:
+    match = await _find_match(database, owner_id, match_id)
+    if match is None:
+        raise await _create_missing_match_error(database, owner_id, match_id)
+    return match
+
+
 async def _has_tombstone(database: AsyncSession, owner_id: UUID, match_id: UUID) -> bool:
     result = await execute_sql(database, _SELECT_TOMBSTONE, viewer_id=owner_id, match_id=match_id)
     return bool(result.scalar_one())
 
 
-async def _reject_deleted_match(database: AsyncSession, owner_id: UUID, match_id: UUID) -> None:
+async def _create_missing_match_error(
+    database: AsyncSession, owner_id: UUID, match_id: UUID
+) -> ApiError:
     if await _has_tombstone(database, owner_id, match_id):
-        raise ApiError(ErrorCode.MATCH_DELETED, f"Match {match_id} has been deleted")
+        return ApiError(ErrorCode.MATCH_DELETED, f"Match {match_id} has been deleted")
+    return NotFoundError("Match")

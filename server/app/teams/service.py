@@ -4,8 +4,7 @@ from uuid import UUID
 from sqlmodel import col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.accounts.models import AccountRecord
-from app.accounts.service import lock_account
+from app.accounts.service import LockedAccount, lock_account
 from app.crypto import generate_six_digit_code
 from app.database import acquire_named_lock
 from app.errors import ApiError, ErrorCode
@@ -17,7 +16,7 @@ from app.teams.schemas import Role, TeamCreation
 MAX_TEAMS_PER_PLAYER = 20
 
 
-def require_profile(account: AccountRecord) -> None:
+def require_profile(account: LockedAccount) -> None:
     if account.display_name is None:
         raise ApiError(ErrorCode.PROFILE_REQUIRED, "Set a profile with PUT /me first")
 
