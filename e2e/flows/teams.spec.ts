@@ -230,3 +230,22 @@ test('a phone that reconnects catches up on what it missed', async ({ device, pa
   await expect(page.getByText('Bring bibs').first()).toBeVisible();
   await expect.poll(() => listShownBodies(device)).toEqual(['Bring bibs']);
 });
+
+test('a kick-off time that the clock change skips is refused', async ({ device, page }) => {
+  const ana = await createPlayer(backend, 'Ana Duarte');
+  await createTeam(ana, [], TEAM_NAME);
+  await signInAs(device, ana);
+  // The browser's time zone is Europe/London, which has no 01:00 on 31 March 2030.
+  await page.clock.setFixedTime('2030-03-20T12:00:00Z');
+  await openTeam(page, TEAM_NAME, 'Schedule');
+  await getButton(page, 'New session').click();
+  await page.getByLabel('Title').fill('Night game');
+  await page.getByRole('radio', { name: 'Sunday 31 March 2030' }).click();
+  await getButton(page, /Kick-off/).click();
+  await page.getByRole('radio', { name: '01', exact: true }).click();
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Schedule session').click();
+
+  await expect(page.getByRole('dialog').getByText('The clocks go forward then')).toBeVisible();
+});

@@ -153,9 +153,6 @@ test('a player’s scoreboards and rankings', async ({ device, page }) => {
   await page.getByRole('radio', { name: /Top speed/ }).click();
   await expect(page.getByText('km/h').first()).toBeVisible();
   await device.captureScreen('rankings-speed');
-  await page.getByRole('radio', { name: 'Teams' }).click();
-  await expect(page.getByText(/Every team with two/)).toBeVisible();
-  await device.captureScreen('rankings-teams');
 });
 
 test('loading, failure and lost access', async ({ device, page }) => {
@@ -180,4 +177,16 @@ test('loading, failure and lost access', async ({ device, page }) => {
   await admin.send('DELETE', `/teams/${team.id}`);
   await expect(page.getByText('You’re no longer in this team')).toBeVisible();
   await device.captureScreen('team-gone');
+});
+
+test('the demo season', async ({ device, page }) => {
+  await device.signInAsTestLogin('admin');
+  await page.getByRole('tab', { name: 'Rankings' }).click();
+  await page.getByRole('radio', { name: 'Teams' }).click();
+  await expect(page.getByText(/Every team with two/)).toBeVisible();
+  await device.captureScreen('rankings-teams');
+  await openTeam(page, 'Canal Street FC', 'Schedule');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await expect(page.getByText(/said they were going/).first()).toBeVisible();
+  await device.captureScreen('team-schedule-past');
 });

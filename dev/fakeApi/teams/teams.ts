@@ -4,7 +4,7 @@ import { TEAM_TOPICS } from '@data/teams/responseSchemas';
 
 import { validateInput } from '../auth';
 import { ApiError } from '../router';
-import { changeAttendance, findNextSession } from './schedule';
+import { changeAttendance, findNextSession } from './sessions';
 import type { StoredMember, StoredTeam, TeamState } from './state';
 
 const MAX_FAILURE_COUNT = 10;

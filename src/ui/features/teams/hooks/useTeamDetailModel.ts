@@ -44,7 +44,7 @@ export function useTeamDetailModel(
   const prefetchSession = teamsApi.usePrefetch('getSession');
   const nextSessionId = team.status === 'ready' ? team.data.nextSession?.id : undefined;
   useEffect(() => {
-    if (nextSessionId) prefetchSession({ sessionId: nextSessionId });
+    if (nextSessionId) void prefetchSession({ sessionId: nextSessionId });
   }, [nextSessionId, prefetchSession]);
   if (team.status !== 'ready') return team;
 
