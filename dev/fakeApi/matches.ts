@@ -56,11 +56,12 @@ export function registerMatchRoutes(server: FakeServer): void {
       .filter(change => change.revision > since)
       .sort((left, right) => left.revision - right.revision);
     const page = changes.slice(0, limit);
+    const hasMore = changes.length > limit;
     return {
       matches: page.filter((change): change is StoredMatch => 'figures' in change),
       deletions: page.filter(change => !('figures' in change)),
-      revision: page.at(-1)?.revision ?? since,
-      hasMore: changes.length > limit,
+      revision: hasMore ? page[limit - 1].revision : backup.revision,
+      hasMore,
     };
   });
 

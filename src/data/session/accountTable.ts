@@ -25,6 +25,22 @@ export async function setSessionStatus(sql: SqlExecutor, status: Session['status
   ]);
 }
 
+export async function setFeedRevision(
+  sql: SqlExecutor,
+  accountId: string,
+  revision: number,
+): Promise<void> {
+  await sql.execute('UPDATE accounts SET feed_revision = ? WHERE id = ?', [revision, accountId]);
+}
+
+/** Makes the unclaimed matches private. None has reached a server, so no edit is queued. */
+export async function unshareUnclaimedMatches(sql: SqlExecutor): Promise<void> {
+  await sql.execute(
+    `UPDATE matches SET settings = json_set(settings, '$.visibility', 'private')
+     WHERE owner_id IS NULL AND visibility <> 'private'`,
+  );
+}
+
 /** Makes the matches of a deleted account unclaimed, private and `local`. Queues no deletion. */
 export async function releaseAccount(
   sql: SqlExecutor,
