@@ -1,7 +1,7 @@
 import { sendSessionRequest } from '../api/sendSessionRequest';
 import type { AppContext } from '../context';
 import { eraseDeviceData } from '../device/eraseDeviceData';
-import { DataError, hasErrorCode, isTransientError, toAppError } from '../errors';
+import { DataError, hasErrorCode, isTransientError, toAppError, type AppError } from '../errors';
 import { createBackupClient, type BackupClient } from '../sync/backupClient';
 import { pullChanges } from '../sync/pullChanges';
 import { forgetDeletedAccount } from './session';
@@ -9,6 +9,12 @@ import { selectToken } from './sessionSlice';
 
 export interface AccountDeletion {
   erasesDeviceData: boolean;
+}
+
+function throwIfRetriable(error: AppError | null): void {
+  if (error && (isTransientError(error) || error.code === 'storage_full')) {
+    throw new DataError(error.code, 'The backup could not be downloaded', error);
+  }
 }
 
 /**
@@ -20,10 +26,8 @@ async function downloadBackup(context: AppContext, client: BackupClient): Promis
   const feedError = await sync
     .interrupt(() => pullChanges(context, client))
     .then(() => null, toAppError);
-  const error = feedError ?? (await downloads.requestRun());
-  if (error && (isTransientError(error) || error.code === 'storage_full')) {
-    throw new DataError(error.code, 'The backup could not be downloaded', error);
-  }
+  throwIfRetriable(feedError);
+  throwIfRetriable(await downloads.requestRun());
 }
 
 export async function deleteAccount(

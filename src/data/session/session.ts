@@ -10,7 +10,13 @@ import { hasErrorCode } from '../errors';
 import { invalidateMatches } from '../localApi';
 import { updateProfile, updateSettings } from '../preferences/preferences';
 import { reconcileProfile } from '../sync/syncProfile';
-import { activateAccount, findLastAccount, releaseAccount, setSessionStatus } from './accountTable';
+import {
+  activateAccount,
+  findLastAccount,
+  releaseAccount,
+  setSessionStatus,
+  unshareUnclaimedMatches,
+} from './accountTable';
 import { selectSession, selectToken, sessionEnded, sessionStarted } from './sessionSlice';
 
 export async function loadSession({ gateways, dispatch }: AppContext): Promise<void> {
@@ -51,6 +57,10 @@ export async function revokeStoredToken(
   await gateways.tokenStorage.clearToken();
 }
 
+function resetSharingSettings(context: AppContext): Promise<void> {
+  return updateSettings(context, { defaultVisibility: 'private', sharingPromptAnswered: false });
+}
+
 export async function startSession(
   context: AppContext,
   { token, account }: SignInResult,
@@ -60,9 +70,14 @@ export async function startSession(
     if (selectToken(context.getState())) dispatch(sessionEnded({ status: 'signedOut' }));
     // The keychain holds one token, so this is the last chance to revoke the previous one.
     await revokeStoredToken(context).catch(() => gateways.tokenStorage.clearToken());
-    await gateways.database.runTransaction(transaction =>
-      activateAccount(transaction, account, () => gateways.device.createUuid()),
-    );
+    // The choice to share was made for the teams of the previous account.
+    const previousAccount = await findLastAccount(gateways.database);
+    const isAccountChange = previousAccount !== null && previousAccount.id !== account.id;
+    if (isAccountChange) await resetSharingSettings(context);
+    await gateways.database.runTransaction(async transaction => {
+      if (isAccountChange) await unshareUnclaimedMatches(transaction);
+      await activateAccount(transaction, account, () => gateways.device.createUuid());
+    });
     invalidateMatches(context);
     await gateways.tokenStorage.setToken(token);
     dispatch(sessionStarted({ accountId: account.id, email: account.email, token }));
@@ -96,7 +111,7 @@ export function forgetDeletedAccount(context: AppContext, accountId: string): Pr
     await updateProfile(context, profile =>
       profile?.accountId === accountId ? { ...profile, accountId: null } : profile,
     );
-    await updateSettings(context, { defaultVisibility: 'private', sharingPromptAnswered: false });
+    await resetSharingSettings(context);
   });
 }
 

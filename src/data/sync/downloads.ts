@@ -10,7 +10,7 @@ import { drawFirstThumbnail } from '../recordings/thumbnails';
 import { selectAccountId } from '../session/sessionSlice';
 import type { WorkerRun } from '../workers/worker';
 import { createBackupClient, type BackupClient } from './backupClient';
-import { processQueue } from './processQueue';
+import { processQueue, throwQueueError } from './processQueue';
 import { downloadErrorChanged } from './syncSlice';
 
 /** Downloads, validates and stores the recording of a restored match, and returns its bytes. */
@@ -82,7 +82,7 @@ export async function downloadPendingRecordings(
   );
   try {
     const errors = await processQueue(rows, ({ id }) => downloadIfPending(context, client, id));
-    if (errors.length > 0) throw errors[0];
+    throwQueueError(errors);
   } catch (error) {
     if (selectAccountId(context.getState()) === client.accountId && !run.signal.aborted) {
       context.dispatch(downloadErrorChanged(toAppError(error, 'storage_error')));

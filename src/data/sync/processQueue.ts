@@ -25,3 +25,8 @@ export async function processQueue<Item>(
   }
   return errors;
 }
+
+/** A transient error takes precedence: it carries `Retry-After`, and means that items are left. */
+export function throwQueueError(errors: readonly DataError[]): void {
+  if (errors.length > 0) throw errors.find(isTransientError) ?? errors[0];
+}

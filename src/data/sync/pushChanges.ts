@@ -2,7 +2,7 @@ import type { AppContext } from '../context';
 import { invalidateMatches } from '../localApi';
 import type { WorkerRun } from '../workers/worker';
 import type { BackupClient } from './backupClient';
-import { processQueue } from './processQueue';
+import { processQueue, throwQueueError } from './processQueue';
 import { pushMatch } from './pushMatch';
 import { backupChanged } from './syncSlice';
 
@@ -87,7 +87,7 @@ export async function pushChanges(
       )),
       ...(await processQueue(await listUnsentDeletionIds(context, accountId), sendDeletion)),
     ];
-    if (errors.length > 0) throw errors[0];
+    throwQueueError(errors);
   } catch (error) {
     invalidateMatches(context);
     throw error;
