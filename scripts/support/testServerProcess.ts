@@ -7,17 +7,10 @@ import { getDatabaseUrl, PYTHON_PATH, SERVER_DIRECTORY } from './python';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
-export interface TestServerOptions {
-  port: number;
-  /** Appended to the name of the development database. */
-  databaseSuffix: string;
-  resetsDatabase: boolean;
-}
-
 export interface TestServerProcess {
   apiUrl: string;
   /** Resolves when the process has exited. */
-  kill(signal: NodeJS.Signals): Promise<void>;
+  stop(): Promise<void>;
 }
 
 export async function findFreePort(): Promise<number> {
@@ -28,31 +21,27 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Starts the development server on loopback, and resolves when it is ready. */
-export async function startTestServer(options: TestServerOptions): Promise<TestServerProcess> {
-  const { port, databaseSuffix, resetsDatabase } = options;
+/** Starts the development server on an empty database whose name ends with `databaseSuffix`. */
+export async function startTestServer(databaseSuffix: string): Promise<TestServerProcess> {
+  const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
-  const child = spawn(
-    PYTHON_PATH,
-    ['-m', 'dev.serve', '--port', String(port), ...(resetsDatabase ? ['--reset'] : [])],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseSuffix) },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const child = spawn(PYTHON_PATH, ['-m', 'dev.serve', '--port', String(port), '--reset'], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseSuffix) },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const exited = once(child, 'exit');
-  async function kill(signal: NodeJS.Signals): Promise<void> {
-    child.kill(signal);
+  async function stop(): Promise<void> {
+    child.kill();
     await exited;
   }
 
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (child.exitCode === null && Date.now() < deadlineMs) {
     const response = await fetch(`${apiUrl}/ready`).catch(() => null);
-    if (response?.ok) return { apiUrl, kill };
+    if (response?.ok) return { apiUrl, stop };
     await sleep(200);
   }
-  await kill('SIGKILL');
+  await stop();
   throw new Error(`The server did not become ready at ${apiUrl}`);
 }

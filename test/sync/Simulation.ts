@@ -1,12 +1,15 @@
 import { randomLcg } from 'd3-random';
 
+import { updateSettings } from '@data/preferences/preferences';
 import { loadRecording } from '@data/recordings/loadRecording';
+import { generateRecording } from '@dev/demo/generateRecording';
 import type { Backend } from '@dev/standIns/network';
 import type { Recording } from '@domain/types';
 
 import type { SignedInClient } from '../contract/harness';
+import { createRecordingId } from '../factories/recording';
 import { loseResponse, refuseConnection, respondWithError } from '../fakes/faultyBackend';
-import { createNumberedRecording, readBackup, TestPhone } from '../TestPhone';
+import { readBackup, TestPhone } from '../TestPhone';
 import { syncPhones } from './phones';
 
 const DELIVERY_PROBABILITY = 0.2;
@@ -15,10 +18,10 @@ const FAULTS = [loseResponse, refuseConnection, respondWithError(500, 'internal_
 
 /** Phones of one account act at random, without waiting for their syncs, over a faulty network. */
 export class Simulation {
+  account!: SignedInClient;
   private readonly phones: TestPhone[] = [];
   private readonly deliveries: { recording: Recording; phone: TestPhone }[] = [];
   private readonly deletedIds = new Set<string>();
-  private account!: SignedInClient;
   private stepCount = 0;
 
   private constructor(private readonly random: () => number) {}
@@ -29,6 +32,7 @@ export class Simulation {
     while (simulation.phones.length < phoneCount) {
       const phone = await TestPhone.start({ backend });
       simulation.account = await phone.signIn(simulation.account?.email);
+      await updateSettings(phone.context, { defaultVisibility: 'team' });
       phone.network.setFault('* /matches*', (forward, signal) => {
         const fault = FAULTS[Math.floor((networkRandom() / FAULT_PROBABILITY) * FAULTS.length)];
         return fault ? fault(forward, signal) : forward();
@@ -42,7 +46,7 @@ export class Simulation {
     const step = ++this.stepCount;
     const phone = this.pickItem(this.phones);
     if (this.deliveries.length === 0 || this.random() < DELIVERY_PROBABILITY) {
-      const recording = createNumberedRecording(step, { elapsedSec: 90 });
+      const recording = this.generateNextRecording();
       this.deliveries.push({ recording, phone });
       return phone.deliverRecordings(recording);
     }
@@ -89,6 +93,26 @@ export class Simulation {
       const recordings = await Promise.all(expectedIds.map(id => loadRecording(phone.context, id)));
       expect(recordings).toEqual(expectedRecordings);
     }
+  }
+
+  /** The backup's matches without their revisions, by id. */
+  async readMatches() {
+    const { matches } = await readBackup(this.account);
+    return new Map(matches.map(({ revision, ...match }) => [match.id, match]));
+  }
+
+  /** The nth recordings of all simulations have one id and start within a minute of each other. */
+  private generateNextRecording() {
+    const index = this.deliveries.length + 1;
+    const offsetSec = Math.floor(this.random() * 60);
+    return generateRecording({
+      seed: this.stepCount,
+      id: createRecordingId(index),
+      startedAt: new Date(Date.UTC(2020, 0, index, 18, 0, offsetSec)).toISOString(),
+      durationSec: 90,
+      halfTimeSec: 0,
+      intensity: this.random(),
+    });
   }
 
   private pickItem<Item>(items: Item[]) {

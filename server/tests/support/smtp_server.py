@@ -89,9 +89,13 @@ class _Handler(BaseRequestHandler):
                 self._send_reply("250 ok")
 
 
+class _Server(ThreadingTCPServer):
+    allow_reuse_address = True
+
+
 @contextmanager
-def run_smtp_server(certificate_path, security):
-    with ThreadingTCPServer(("127.0.0.1", 0), _Handler) as server:
+def run_smtp_server(certificate_path, security, port=0):
+    with _Server(("127.0.0.1", port), _Handler) as server:
         server.security = security
         server.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
         server.tls_context.load_cert_chain(certificate_path)
