@@ -10,7 +10,7 @@ from sqlalchemy.orm import class_mapper
 from sqlmodel import col, delete
 
 from app.auth.models import AuthSession, EmailCode, UsedNonce
-from app.database import execute_sql
+from app.database import enable_custom_plans, execute_sql
 from app.dependencies import Resources
 from app.mail.models import OutboxMail
 from app.notices.models import PendingNotice
@@ -25,6 +25,7 @@ async def advance_ranking_window(resources: Resources) -> None:
     has_more = True
     while has_more:
         async with resources.session_factory.begin() as database:
+            await enable_custom_plans(database)
             has_more = await rebuild_expired_stats(database, resources.clock()) > 0
 
 
@@ -37,6 +38,7 @@ async def delete_expired_rows(resources: Resources) -> None:
             .with_for_update(skip_locked=True)
         )
         async with resources.session_factory.begin() as database:
+            await enable_custom_plans(database)
             await execute_sql(database, delete(model).where(tuple_(*primary_key).in_(expired_keys)))
 
 

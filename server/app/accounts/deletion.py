@@ -19,14 +19,14 @@ from app.teams.models import Membership
 # Former teams are included, because the cascade removes announcements and past answers from them.
 _LOCK_AFFECTED_TEAMS = text("""
     SELECT id FROM team
-    WHERE id IN (
+    WHERE id = ANY(ARRAY(
         SELECT team_id FROM membership WHERE user_id = :account_id
         UNION
         SELECT team_id FROM feed_entry WHERE author_id = :account_id
         UNION
         SELECT team_id FROM rsvp JOIN team_session ON team_session.id = rsvp.session_id
         WHERE rsvp.user_id = :account_id
-    )
+    ))
     ORDER BY id
     FOR NO KEY UPDATE
 """)

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import execute_sql
+from app.database import fetch_rows
 from app.errors import ApiError, ErrorCode
 from app.feed.models import FeedEntry
 from app.feed.schemas import Announcement, AnnouncementCreation, Cancellation, FeedPage
@@ -46,11 +46,11 @@ _SCHEMA_BY_KIND: dict[str, type[Announcement | Cancellation]] = {
 
 
 async def list_entries(database: AsyncSession, team_id: UUID, page: PageRequest) -> FeedPage:
-    result = await execute_sql(
+    rows = await fetch_rows(
         database, _SELECT_PAGE, team_id=team_id, **page.build_parameters(MAX_SORT_KEY)
     )
     items, next_cursor = page.split_items(
-        [_SCHEMA_BY_KIND[row["kind"]].model_validate(row) for row in result.mappings()],
+        [_SCHEMA_BY_KIND[row["kind"]].model_validate(row) for row in rows],
         lambda entry: SortKey(entry.created_at, entry.id),
     )
     return FeedPage(items=items, next_cursor=next_cursor)
@@ -67,14 +67,13 @@ async def create_announcement(
         )
         .on_conflict_do_nothing()
     )
-    result = await execute_sql(
+    rows = await fetch_rows(
         database, _SELECT_ANNOUNCEMENT, team_id=team_id, entry_id=creation.id, author_id=author_id
     )
-    row = result.mappings().first()
-    if row is None:
+    if not rows:
         raise ApiError(ErrorCode.ID_CONFLICT, f"id {creation.id} is in use")
 
-    announcement = Announcement.model_validate(row)
+    announcement = Announcement.model_validate(rows[0])
     if insertion.rowcount == 1:
         await publish_team_change(database, team_id, TeamTopic.FEED)
         notices = [

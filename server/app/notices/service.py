@@ -7,7 +7,7 @@ from sqlalchemy import text
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import execute_sql
+from app.database import execute_sql, fetch_rows
 from app.feed.schemas import Announcement
 from app.live.events import publish_messages
 from app.live.schemas import NoticeMessage
@@ -95,10 +95,10 @@ async def discard_session_notices(database: AsyncSession, sessions: list[Session
 
 
 async def list_notices(database: AsyncSession, user_id: UUID, now: datetime) -> list[Notice]:
-    result = await execute_sql(
+    rows = await fetch_rows(
         database, _SELECT_PENDING, user_id=user_id, now=now, row_count=_MAX_LISTED_NOTICES
     )
-    return [Notice.model_validate(row) for row in result.mappings()]
+    return [Notice.model_validate(row) for row in rows]
 
 
 async def acknowledge_notice(database: AsyncSession, user_id: UUID, notice_id: UUID) -> None:

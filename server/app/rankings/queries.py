@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import execute_sql
+from app.database import fetch_rows
 from app.rankings.schemas import (
     PlayerRanking,
     RankedPlayer,
@@ -87,7 +87,7 @@ async def get_player_ranking(
     limit: int,
 ) -> PlayerRanking:
     next_offset = offset + limit
-    result = await execute_sql(
+    rows = await fetch_rows(
         database,
         _SELECT_PLAYERS,
         viewer_id=viewer_id,
@@ -100,19 +100,17 @@ async def get_player_ranking(
     ranking = PlayerRanking(
         items=[], next_offset=None, viewer=None, matches_needed=MIN_RANKED_MATCH_COUNT
     )
-    for row in result:
-        if row.match_count < MIN_RANKED_MATCH_COUNT:
-            ranking.matches_needed -= row.match_count
+    for row in rows:
+        if row["match_count"] < MIN_RANKED_MATCH_COUNT:
+            ranking.matches_needed -= row["match_count"]
             continue
         # A viewer who has uploaded matches may not have a profile yet.
-        player = RankedPlayer.model_validate(
-            row._asdict() | {"display_name": row.display_name or ""}
-        )
-        if row.user_id == viewer_id:
+        player = RankedPlayer.model_validate(row | {"display_name": row["display_name"] or ""})
+        if player.user_id == viewer_id:
             ranking.viewer, ranking.matches_needed = player, 0
-        if offset <= row.row_index < next_offset:
+        if offset <= row["row_index"] < next_offset:
             ranking.items.append(player)
-        elif row.row_index == next_offset:
+        elif row["row_index"] == next_offset:
             ranking.next_offset = next_offset
     return ranking
 
@@ -120,16 +118,16 @@ async def get_player_ranking(
 async def get_team_ranking(
     database: AsyncSession, viewer_id: UUID, period: RankingPeriod, offset: int, limit: int
 ) -> TeamRanking:
-    viewer_rows = await execute_sql(
+    viewer_rows = await fetch_rows(
         database, _SELECT_VIEWER_TEAMS, viewer_id=viewer_id, period=period
     )
-    viewer_teams = [RankedTeam.model_validate(row) for row in viewer_rows.mappings()]
+    viewer_teams = [RankedTeam.model_validate(row) for row in viewer_rows]
     viewer_team_ids = {team.team_id for team in viewer_teams}
 
-    page_rows = await execute_sql(
+    page_rows = await fetch_rows(
         database, _SELECT_TEAM_PAGE, period=period, offset=offset, row_count=limit + 1
     )
-    teams = [RankedTeam.model_validate(row) for row in page_rows.mappings()]
+    teams = [RankedTeam.model_validate(row) for row in page_rows]
     for team in teams:
         if team.team_id not in viewer_team_ids:
             team.team_id = None

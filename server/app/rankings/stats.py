@@ -46,18 +46,22 @@ _REBUILD_TEAM_STATS = text("""
     SELECT
         team_id,
         periods.period,
-        CASE WHEN count(stats.user_id) >= :min_member_count
-            THEN round(round(avg(score_sum::numeric / match_count), 12), 1)
-        END,
-        count(*)
-    FROM membership
+        (
+            SELECT round(round(avg(score_sum::numeric / match_count), 12), 1)
+            FROM player_stats
+            WHERE user_id = ANY(member_ids)
+                AND period = periods.period
+                AND match_count >= :min_match_count
+            HAVING count(*) >= :min_member_count
+        ),
+        cardinality(member_ids)
+    FROM (
+        SELECT team_id, array_agg(user_id) AS member_ids
+        FROM membership
+        WHERE team_id = ANY(:team_ids)
+        GROUP BY team_id
+    ) AS team
     CROSS JOIN unnest(CAST(:periods AS text[])) AS periods (period)
-    LEFT JOIN player_stats AS stats
-        ON stats.user_id = membership.user_id
-        AND stats.period = periods.period
-        AND stats.match_count >= :min_match_count
-    WHERE team_id = ANY(:team_ids)
-    GROUP BY team_id, periods.period
     ON CONFLICT (team_id, period) DO UPDATE
     SET score = excluded.score, player_count = excluded.player_count
 """)

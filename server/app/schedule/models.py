@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, PrimaryKeyConstraint
 from sqlmodel import Field
 
 from app.database import TableModel, create_enum_type
@@ -27,6 +27,12 @@ class SessionRecord(TableModel, table=True):
 
 class Rsvp(TableModel, table=True):
     __tablename__ = "rsvp"
+    # A session's answers arrive over days and lie on as many pages. Lists read only the index.
+    __table_args__ = (
+        PrimaryKeyConstraint(
+            "session_id", "user_id", postgresql_include=["answer", "sequence_number", "is_waiting"]
+        ),
+    )
 
     session_id: UUID = Field(primary_key=True, foreign_key="team_session.id", ondelete="CASCADE")
     user_id: UUID = Field(

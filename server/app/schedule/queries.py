@@ -5,7 +5,7 @@ from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.accounts.schemas import Player
-from app.database import execute_sql
+from app.database import fetch_rows
 from app.pagination import MAX_SORT_KEY, MIN_SORT_KEY, PageRequest, SortKey
 from app.schedule.schemas import (
     GoingSession,
@@ -20,19 +20,24 @@ from app.teams.access import TeamAccess, TeamResourceNotFoundError
 # iOS keeps 64 scheduled local notifications.
 _MAX_GOING_SESSIONS = 50
 
+# Materialized, so that a list reads the team's members once and not once per session.
+_WITH_MEMBERS = """
+    WITH member AS MATERIALIZED (
+        SELECT user_id, joined_at FROM membership WHERE team_id = :team_id
+    )
+"""
+
 # One row per player who has answered, or who was a member before the start and has not.
 _RESPONSES = """
     SELECT
         user_id, answer, sequence_number, joined_at,
         CASE WHEN is_waiting THEN 'waiting' ELSE coalesce(answer, 'unanswered') END AS status
     FROM (SELECT * FROM rsvp WHERE session_id = session.id) AS rsvp
-    FULL JOIN (
-        SELECT user_id, joined_at FROM membership
-        WHERE team_id = session.team_id AND joined_at < session.starts_at
-    ) AS member USING (user_id)
+    FULL JOIN (SELECT * FROM member WHERE joined_at < session.starts_at) AS member USING (user_id)
 """
 
 _SESSIONS = f"""
+    {_WITH_MEMBERS}
     SELECT session.*, summary.*, (
         SELECT coalesce(json_agg(player), '[]')
         FROM (
@@ -87,6 +92,7 @@ _SELECT_PAST = text(
 )
 
 _SELECT_PLAYERS = text(f"""
+    {_WITH_MEMBERS}
     SELECT status, user_id, display_name
     FROM team_session AS session
     CROSS JOIN LATERAL ({_RESPONSES}) AS response
@@ -117,7 +123,7 @@ async def list_sessions(
     now: datetime,
 ) -> SessionPage:
     is_upcoming = period is SessionPeriod.UPCOMING
-    result = await execute_sql(
+    rows = await fetch_rows(
         database,
         _SELECT_UPCOMING if is_upcoming else _SELECT_PAST,
         team_id=viewer.team_id,
@@ -126,7 +132,7 @@ async def list_sessions(
         **page.build_parameters(MIN_SORT_KEY if is_upcoming else MAX_SORT_KEY),
     )
     items, next_cursor = page.split_items(
-        [TeamSession.model_validate(row) for row in result.mappings()],
+        [TeamSession.model_validate(row) for row in rows],
         lambda session: SortKey(session.starts_at, session.id),
     )
     return SessionPage(items=items, next_cursor=next_cursor)
@@ -135,22 +141,27 @@ async def list_sessions(
 async def get_session_detail(
     database: AsyncSession, viewer: TeamAccess, session_id: UUID
 ) -> TeamSessionDetail:
-    sessions = await execute_sql(
-        database, _SELECT_SESSION, session_id=session_id, viewer_id=viewer.user_id
+    sessions = await fetch_rows(
+        database,
+        _SELECT_SESSION,
+        session_id=session_id,
+        team_id=viewer.team_id,
+        viewer_id=viewer.user_id,
     )
-    session = sessions.mappings().first()
-    if session is None:
+    if not sessions:
         raise TeamResourceNotFoundError
     players_by_status: dict[str, list[Player]] = {status: [] for status in RsvpLists.model_fields}
-    for row in (await execute_sql(database, _SELECT_PLAYERS, session_id=session_id)).mappings():
+    for row in await fetch_rows(
+        database, _SELECT_PLAYERS, session_id=session_id, team_id=viewer.team_id
+    ):
         players_by_status[row["status"]].append(Player.model_validate(row))
-    return TeamSessionDetail.model_validate({**session, "players": players_by_status})
+    return TeamSessionDetail.model_validate({**sessions[0], "players": players_by_status})
 
 
 async def list_going_sessions(
     database: AsyncSession, viewer_id: UUID, now: datetime
 ) -> list[GoingSession]:
-    result = await execute_sql(
+    rows = await fetch_rows(
         database, _SELECT_GOING, viewer_id=viewer_id, now=now, row_count=_MAX_GOING_SESSIONS
     )
-    return [GoingSession.model_validate(row) for row in result.mappings()]
+    return [GoingSession.model_validate(row) for row in rows]

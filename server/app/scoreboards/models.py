@@ -23,6 +23,10 @@ class ScoreboardRecord(TableModel, table=True):
 class ScoreboardEntry(TableModel, table=True):
     __tablename__ = "scoreboard_entry"
     __table_args__ = (
+        # A list of scoreboards reads only this index.
+        Index(
+            None, "scoreboard_id", postgresql_include=["owner_id", "is_displayed", "energy_score"]
+        ),
         ForeignKeyConstraint(
             ["owner_id", "match_id"], ["match.owner_id", "match.id"], ondelete="CASCADE"
         ),
@@ -36,7 +40,7 @@ class ScoreboardEntry(TableModel, table=True):
     owner_id: UUID = Field(primary_key=True)
     match_id: UUID = Field(primary_key=True)
     team_id: UUID = Field(primary_key=True)
-    scoreboard_id: UUID = Field(foreign_key="scoreboard.id", ondelete="CASCADE", index=True)
+    scoreboard_id: UUID = Field(foreign_key="scoreboard.id", ondelete="CASCADE")
     # True for the owner's longest match in the group, which is their row.
     is_displayed: bool
     # Copied from the match, so that a list of scoreboards does not read the match table.

@@ -1,10 +1,11 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, text
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import execute_sql
+from app.database import fetch_rows
 from app.pagination import MAX_SORT_KEY, PageRequest, SortKey
 from app.scoreboards.schemas import (
     MatchSummary,
@@ -117,7 +118,7 @@ _SELECT_ROWS = text(f"""
 async def list_team_scoreboards(
     database: AsyncSession, viewer: TeamAccess, page: PageRequest
 ) -> ScoreboardPage:
-    result = await execute_sql(
+    rows = await fetch_rows(
         database,
         _SELECT_TEAM_PREVIEWS,
         team_id=viewer.team_id,
@@ -126,7 +127,7 @@ async def list_team_scoreboards(
         **page.build_parameters(MAX_SORT_KEY),
     )
     items, next_cursor = page.split_items(
-        [ScoreboardPreview.model_validate(row) for row in result.mappings()],
+        [ScoreboardPreview.model_validate(row) for row in rows],
         lambda preview: SortKey(preview.started_at, preview.id),
     )
     return ScoreboardPage(items=items, next_cursor=next_cursor)
@@ -135,32 +136,32 @@ async def list_team_scoreboards(
 async def list_match_scoreboards(
     database: AsyncSession, viewer_id: UUID, match_id: UUID
 ) -> list[ScoreboardPreview]:
-    result = await execute_sql(
+    rows = await fetch_rows(
         database,
         _SELECT_MATCH_PREVIEWS,
         viewer_id=viewer_id,
         match_id=match_id,
         session_length=_ASSUMED_SESSION_LENGTH,
     )
-    return [ScoreboardPreview.model_validate(row) for row in result.mappings()]
+    return [ScoreboardPreview.model_validate(row) for row in rows]
 
 
 async def get_scoreboard(database: AsyncSession, scoreboard_id: UUID) -> Scoreboard:
-    headers = await execute_sql(
+    headers = await fetch_rows(
         database,
         _SELECT_HEADER,
         scoreboard_id=scoreboard_id,
         session_length=_ASSUMED_SESSION_LENGTH,
     )
-    header = headers.mappings().first()
-    result = await execute_sql(database, _SELECT_ROWS, scoreboard_id=scoreboard_id)
-    rows = [_convert_row(row) for row in result.mappings()]
-    if header is None or not rows:
+    rows = await fetch_rows(database, _SELECT_ROWS, scoreboard_id=scoreboard_id)
+    if not headers or not rows:
         raise TeamResourceNotFoundError
-    return Scoreboard.model_validate({**header, "player_count": len(rows), "rows": rows})
+    return Scoreboard.model_validate(
+        {**headers[0], "player_count": len(rows), "rows": [_convert_row(row) for row in rows]}
+    )
 
 
-def _convert_row(row: RowMapping) -> ScoreboardRow:
+def _convert_row(row: dict[str, Any]) -> ScoreboardRow:
     hidden_metrics = dict.fromkeys(_GPS_METRICS) if row["indoor"] else {}
     return ScoreboardRow(
         rank=row["rank"], match=MatchSummary.model_validate({**row, **hidden_metrics})

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import execute_sql
+from app.database import fetch_rows
 from app.teams.access import TeamResourceNotFoundError
 from app.teams.schemas import Member, Team
 
@@ -47,20 +47,17 @@ _SELECT_MEMBERS = text("""
 
 
 async def list_teams(database: AsyncSession, viewer_id: UUID, now: datetime) -> list[Team]:
-    result = await execute_sql(database, _SELECT_TEAMS, viewer_id=viewer_id, now=now)
-    return [Team.model_validate(row) for row in result.mappings()]
+    rows = await fetch_rows(database, _SELECT_TEAMS, viewer_id=viewer_id, now=now)
+    return [Team.model_validate(row) for row in rows]
 
 
 async def get_team(database: AsyncSession, viewer_id: UUID, team_id: UUID, now: datetime) -> Team:
-    result = await execute_sql(
-        database, _SELECT_TEAM, viewer_id=viewer_id, team_id=team_id, now=now
-    )
-    row = result.mappings().first()
-    if row is None:
+    rows = await fetch_rows(database, _SELECT_TEAM, viewer_id=viewer_id, team_id=team_id, now=now)
+    if not rows:
         raise TeamResourceNotFoundError
-    return Team.model_validate(row)
+    return Team.model_validate(rows[0])
 
 
 async def list_members(database: AsyncSession, team_id: UUID) -> list[Member]:
-    result = await execute_sql(database, _SELECT_MEMBERS, team_id=team_id)
-    return [Member.model_validate(row) for row in result.mappings()]
+    rows = await fetch_rows(database, _SELECT_MEMBERS, team_id=team_id)
+    return [Member.model_validate(row) for row in rows]

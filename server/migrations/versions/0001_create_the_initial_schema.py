@@ -417,7 +417,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["user_id"], ["account.id"], name=op.f("fk_rsvp_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_rsvp")),
+        sa.PrimaryKeyConstraint(
+            "session_id",
+            "user_id",
+            name=op.f("pk_rsvp"),
+            postgresql_include=["answer", "sequence_number", "is_waiting"],
+        ),
     )
     op.create_index(op.f("ix_rsvp_user_id"), "rsvp", ["user_id"], unique=False)
     op.create_table(
@@ -455,6 +460,7 @@ def upgrade() -> None:
         "scoreboard_entry",
         ["scoreboard_id"],
         unique=False,
+        postgresql_include=["owner_id", "is_displayed", "energy_score"],
     )
     op.create_table(
         "pending_notice",
