@@ -68,9 +68,13 @@ export function useImportModel(): ImportModel {
   const state = useSyncExternalStore(batch.subscribe, batch.getState);
   const picker = useAsyncAction(async () => batch.addFiles(await files.pickFiles()));
   const draftCount = state.items.filter(item => 'draft' in item).length;
-  const guard = useDiscardGuard(draftCount > 0);
+  const { sheetProps } = useDiscardGuard(draftCount > 0);
 
   useEffect(() => () => batch.clear(), [batch]);
+  // The import can finish while the question is open.
+  useEffect(() => {
+    if (sheetProps.isVisible && draftCount === 0) sheetProps.onClose();
+  }, [sheetProps, draftCount]);
 
   return {
     batch,
@@ -79,8 +83,7 @@ export function useImportModel(): ImportModel {
     openArchive: state.openArchive,
     picker,
     leaveSheet: {
-      ...guard.sheetProps,
-      isVisible: guard.sheetProps.isVisible && draftCount > 0,
+      ...sheetProps,
       title: t('import.leave.title'),
       body: t('import.leave.body', { count: draftCount }),
       confirmLabel: t('import.leave.confirm'),

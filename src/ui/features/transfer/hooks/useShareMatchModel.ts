@@ -7,7 +7,7 @@ import type { MatchDetail } from '@data/matches/matchQueries';
 import { selectProfile } from '@data/preferences/preferencesSlice';
 import { loadRecording } from '@data/recordings/loadRecording';
 import { yieldToEventLoop } from '@data/workers/yieldToEventLoop';
-import { buildPitchView } from '@domain/report/pitchView';
+import { buildHeatmap } from '@domain/report/pitchView';
 import { useTrackState, type TrackState } from '@ui/features/matches';
 
 import { useAppContext } from './useAppContext';
@@ -40,7 +40,7 @@ export function useShareMatchModel({ match, effectivePitch }: MatchDetail): Shar
   const heatPaths = useMemo(
     () =>
       isAdded && report && pitch
-        ? buildPitchView(report, { pitch, period: 'full', rotateSecondHalf }).heatPaths
+        ? buildHeatmap(report, { pitch, period: 'full', rotateSecondHalf })
         : null,
     [isAdded, report, pitch, rotateSecondHalf],
   );

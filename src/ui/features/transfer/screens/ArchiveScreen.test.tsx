@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '@dev/fakeApi';
 import { createInputFile } from '@dev/standIns/files';
@@ -48,7 +48,7 @@ test('exports the matches through the share sheet', async () => {
   expect((await readArchiveBytes(bytes)).manifest.matches).toMatchObject([{ id: recording.id }]);
 });
 
-test('asks before exporting without a match that cannot be downloaded', async () => {
+async function startIncompleteExport() {
   const api = createFakeApi({ clock: createFakeClock() });
   const source = await TestPhone.start({ backend: api });
   await source.deliverRecordings(recording);
@@ -59,9 +59,31 @@ test('asks before exporting without a match that cannot be downloaded', async ()
   await screen.findByText('1 match');
 
   await pressButton('Export archive');
+  return gateways;
+}
+
+test('asks before exporting without a match that cannot be downloaded', async () => {
+  const gateways = await startIncompleteExport();
 
   expect(await screen.findByText('1 match would be missing')).toBeOnTheScreen();
   expect(gateways.share.shared.getState().files).toEqual([]);
+});
+
+test('exports the rest when the player agrees', async () => {
+  const { share } = await startIncompleteExport();
+
+  await pressButton('Export the rest');
+
+  await waitFor(() => expect(share.shared.getState().files).toHaveLength(1));
+});
+
+test('going back during a restore stops it and says how many matches remain', async () => {
+  await chooseArchive(archiveBytes);
+  fireEvent.press(await screen.findByRole('button', { name: 'Restore' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText(/You stopped with 1 to go/)).toBeOnTheScreen();
 });
 
 test('a failed export names its cause', async () => {
@@ -98,7 +120,7 @@ test('an archive that is opened with the app is offered for a restore', async ()
 
   gateways.files.openFiles([createInputFile('archive.zip', archiveBytes)]);
 
-  expect(await screen.findByText('Noor Haddad · Exported 15 Oct 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('Noor Haddad Exported 15 Oct 2026')).toBeOnTheScreen();
 });
 
 test.each([

@@ -47,6 +47,7 @@ function ShareMatchView(detail: MatchDetail): ReactElement {
         ref={cardRef}
         match={isTitleShown ? match : { ...match, title: null }}
         playerName={playerName}
+        hasRoute={route !== null}
         heatPaths={heatPaths}
       />
       <PrivacyNote icon="shield-check-outline" text={t('share.matchPrivacy')} />

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InputFile } from '@data/gateways/files';
-import { joinDetails } from '@ui/features/matches';
 import {
   AppText,
   Banner,
@@ -35,15 +34,13 @@ function ArchiveContents({
 }: ReadyRestore): ReactElement {
   const { t } = useTranslation('transfer');
   const date = format(manifest.exportedAt, DATE_PATTERNS.shortDayWithYear);
+  const details = [manifest.profile?.displayName, t('restore.exportedOn', { date })];
   return (
     <>
       <ArchiveCard
         icon="archive-arrow-down-outline"
         title={t('matches', { count: manifest.matches.length })}
-        subtitle={joinDetails(
-          manifest.profile?.displayName ?? null,
-          t('restore.exportedOn', { date }),
-        )}
+        subtitle={details.filter(Boolean).join('\n')}
       >
         <AppText color="secondary">{t('restore.keepsMatches')}</AppText>
       </ArchiveCard>

@@ -141,7 +141,7 @@ export const ImportRow = memo(function ImportRow({
       {item.status === 'ready' && hasSportPicker && (
         <View style={styles.sport}>
           <SportPicker
-            isCompact
+            scope="row"
             label={t('import.sportOf', { name })}
             value={item.draft.sport}
             onChange={sport => batch.setSport(sport, key)}

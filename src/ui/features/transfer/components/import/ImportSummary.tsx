@@ -25,6 +25,7 @@ export function ImportSummary({
           {t('import.reviewBody')}
         </AppText>
         <SportPicker
+          scope={phase.readyCount === 1 ? 'only' : 'all'}
           label={t('import.sportOfAll')}
           value={phase.sport}
           onChange={sport => batch.setSport(sport)}

@@ -19,16 +19,24 @@ interface MatchCardProps {
   ref: Ref<View>;
   match: Match;
   playerName: string;
+  /** False hides the GPS figures. */
+  hasRoute: boolean;
   /** Null unless the player has added the heatmap. */
   heatPaths: string[] | null;
 }
 
-export function MatchCard({ ref, match, playerName, heatPaths }: MatchCardProps): ReactElement {
+export function MatchCard({
+  ref,
+  match,
+  playerName,
+  hasRoute,
+  heatPaths,
+}: MatchCardProps): ReactElement {
   const t = useMatchText();
   const { t: transferText } = useTranslation('transfer');
   const scale = useCardScale();
   const { energyScore: score } = match;
-  const hasTrack = !match.indoor && match.outdoorScore !== null;
+
   const scoreLabel = t(match.indoor ? 'indoorEstimate' : 'metric.energyScore');
   return (
     <CardFrame
@@ -57,7 +65,7 @@ export function MatchCard({ ref, match, playerName, heatPaths }: MatchCardProps)
           label={score === null ? t('common:noScore') : scoreLabel}
         />
       )}
-      <CardFigures match={match} metrics={hasTrack ? TRACK_METRICS : BODY_METRICS} />
+      <CardFigures match={match} metrics={hasRoute ? TRACK_METRICS : BODY_METRICS} />
     </CardFrame>
   );
 }

@@ -53,6 +53,8 @@ export function ScoreboardCard({ ref, row, playerCount }: ScoreboardCardProps): 
   const matchText = useMatchText();
   const scale = useCardScale();
   const { rank, match } = row;
+  // A summary's GPS metrics are null only indoors, where they are not read.
+  const metricSource = match as MetricSource;
   return (
     <CardFrame
       ref={ref}
@@ -80,7 +82,7 @@ export function ScoreboardCard({ ref, row, playerCount }: ScoreboardCardProps): 
         </CardText>
         {rank !== null && <RankDots rank={rank} playerCount={playerCount} />}
       </View>
-      <CardFigures match={match as MetricSource} metrics={METRICS} />
+      <CardFigures match={metricSource} metrics={METRICS} />
     </CardFrame>
   );
 }
