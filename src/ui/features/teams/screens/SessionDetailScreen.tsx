@@ -32,7 +32,8 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
 
   const { data: session, isOffline } = resource;
   const membership = team.status === 'ready' ? team.data : null;
-  const canManage = membership?.role === 'admin' && isSessionOpen(session, nowMs);
+  const isOpen = isSessionOpen(session, nowMs);
+  const canManage = membership?.role === 'admin' && isOpen;
   return (
     <Screen
       scrollProps={{ refreshControl }}
@@ -47,7 +48,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
       <OfflineBanner resources={[resource]} hasWrites />
       <SessionOverview session={session} nowMs={nowMs} />
       <AnswerCard session={session} nowMs={nowMs} isOffline={isOffline} />
-      <AnswerLists players={session.players} />
+      <AnswerLists players={session.players} isOpen={isOpen} />
     </Screen>
   );
 }

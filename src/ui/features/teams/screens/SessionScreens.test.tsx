@@ -148,6 +148,7 @@ describe('answering', () => {
     await pressButton(/Five-a-side/);
 
     expect(await screen.findByText('Answers closed at kick-off')).toBeOnTheScreen();
+    expect(screen.getByText('Didn’t answer')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 

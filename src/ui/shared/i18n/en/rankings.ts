@@ -37,7 +37,7 @@ export const rankings = {
   teams: {
     emptyTitle: 'No team is ranked yet',
     emptyBody: 'A team appears here when two of its players have 3 shared matches each.',
-    footnote: 'Every team with two ranked players, by their average energy score',
+    footnote: 'Every team with two or more ranked players, by the average of their energy scores',
   },
   loadingMore: 'Loading more',
 } as const;

@@ -186,6 +186,7 @@ export const teams = {
     no: 'Not going',
     waiting: 'Waiting list',
     unanswered: 'Yet to answer',
+    unansweredAfterClose: 'Didn’t answer',
   },
   session: {
     title: 'Session',

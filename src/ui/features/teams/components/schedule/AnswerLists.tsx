@@ -19,21 +19,29 @@ const GROUPS = [
 ] as const;
 
 /** The names under each answer. An answer that nobody gave is left out. */
-export function AnswerLists({ players }: { players: RsvpLists }): ReactElement[] {
+export function AnswerLists({
+  players,
+  isOpen,
+}: {
+  players: RsvpLists;
+  isOpen: boolean;
+}): ReactElement[] {
   const { t } = useTranslation('teams');
   const viewerId = useAppSelector(selectAccountId);
+  const getTitle = (name: keyof RsvpLists): string =>
+    t(name === 'unanswered' && !isOpen ? 'answer.unansweredAfterClose' : `answer.${name}`);
   return GROUPS.filter(({ name }) => players[name].length > 0).map(({ name, icon, color }) => (
     <Card key={name}>
       <View style={styles.header}>
         <Icon name={icon} size={20} color={color} />
         <AppText role="heading" aria-level={2} variant="heading" style={styles.fill}>
-          {t(`answer.${name}`)}
+          {getTitle(name)}
         </AppText>
         <AppText variant="heading" color="secondary">
           {players[name].length}
         </AppText>
       </View>
-      <View role="list" aria-label={t(`answer.${name}`)} style={styles.list}>
+      <View role="list" aria-label={getTitle(name)} style={styles.list}>
         {players[name].map(({ userId, displayName }, index) => (
           <View key={userId} role="listitem" style={styles.player}>
             <Avatar name={displayName} size={32} />
