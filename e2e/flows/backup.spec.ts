@@ -82,6 +82,7 @@ test("another account on the phone does not see the first one's matches", async 
   await device.setSocialEmail(createEmail());
   await openSignIn(page);
   await pressButton(page, 'Continue with Google');
+  await expect(page.getByText('Missing some matches?')).toBeVisible();
   await finishSignIn(page, 'Backup is on');
 
   await expect(page.getByText(EMPTY_LIST)).toBeVisible();

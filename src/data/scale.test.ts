@@ -20,6 +20,7 @@ test('a new phone lists 2,000 matches after at most 10 requests', async () => {
     const match = { ...record, id: createRecordingId(revision), revision };
     backup.matches.set(match.id, { match, recordingBytes, visibilityRevision: 0 });
   }
+  backup.revision = backup.matches.size;
   const phone = await TestPhone.start({ backend });
   const firstDownload = phone.network.holdRequest('GET /matches/*/recording', 'beforeServer');
   await phone.beginSession(email);

@@ -1,6 +1,7 @@
 import { updateSettings } from '@data/preferences/preferences';
 import { loadRecording } from '@data/recordings/loadRecording';
 import { signOut } from '@data/session/session';
+import { getBackupSummary } from '@data/sync/backupSummary';
 
 import { signIn } from '../contract/harness';
 import { uploadMatch } from '../contract/uploadMatch';
@@ -86,6 +87,7 @@ describe('a different account on the phone', () => {
     const otherAccount = await first.signIn();
     expect(await first.listMatchIds()).toEqual([]);
     expect((await first.getLifetimeStats()).totals.matchCount).toBe(0);
+    expect(await getBackupSummary(first.context)).toMatchObject({ matchCount: 0, hiddenCount: 2 });
     await expect(loadRecording(first.context, recording.id)).rejects.toMatchObject({
       code: 'match_missing',
     });

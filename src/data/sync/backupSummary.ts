@@ -10,8 +10,10 @@ export interface BackupSummary {
   pendingChangeCount: number;
   /** Restored matches whose recording is not on the phone yet. */
   pendingDownloadCount: number;
-  /** The matches that erasing the phone's data loses. Only this count includes hidden accounts. */
+  /** The matches that erasing the phone's data loses. Includes those of hidden accounts. */
   unrecoverableCount: number;
+  /** The matches of other accounts, which the phone does not list. */
+  hiddenCount: number;
 }
 
 interface QueueCounts {
@@ -25,6 +27,7 @@ interface QueueCounts {
    */
   summaryOnlyCount: number;
   unrecoverableCount: number;
+  hiddenCount: number;
 }
 
 export async function getBackupSummary({
@@ -40,7 +43,9 @@ export async function getBackupSummary({
        (SELECT count(revision) AS downloadCount, count(*) - count(revision) AS summaryOnlyCount
         FROM pending_downloads CROSS JOIN visible_matches ON id = match_id),
        (SELECT count(*) AS unrecoverableCount
-        FROM matches WHERE sync_state <> 'synced' AND revision IS NULL)`,
+        FROM matches WHERE sync_state <> 'synced' AND revision IS NULL),
+       (SELECT coalesce(sum(match_count), 0) AS hiddenCount
+        FROM match_totals WHERE owner_key IN (SELECT id FROM accounts WHERE session_status IS NULL))`,
   );
   return {
     matchCount: matchCount - counts.summaryOnlyCount,
@@ -48,5 +53,6 @@ export async function getBackupSummary({
     pendingChangeCount: counts.editedCount + counts.deletedCount,
     pendingDownloadCount: counts.downloadCount,
     unrecoverableCount: counts.unrecoverableCount,
+    hiddenCount: counts.hiddenCount,
   };
 }

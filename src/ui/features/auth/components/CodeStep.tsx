@@ -38,7 +38,11 @@ export function CodeStep(model: CodeStepModel): ReactElement {
   }
 
   function resendCode(): void {
-    model.resendCode().then(() => showToast('success', t('code.resent')), showError);
+    model.resendCode().then(() => {
+      setCode('');
+      setErrorMessage(undefined);
+      showToast('success', t('code.resent'));
+    }, showError);
   }
 
   return (

@@ -37,6 +37,7 @@ export function EmailStep(model: EmailStepModel): ReactElement {
     <SignInStep title={t('email.title')} body={t('email.body')}>
       {!model.isOnline && <OfflineBanner body={t('offline.signIn')} />}
       <TextField
+        testID="email"
         label={t('email.label')}
         placeholder={t('email.placeholder')}
         hint={t('email.hint')}

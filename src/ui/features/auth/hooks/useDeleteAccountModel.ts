@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { selectIsOnline } from '@data/device/deviceSlice';
 import { useAppSelector, useAppStore } from '@data/hooks';
-import { useDeleteAccountMutation } from '@data/session/sessionApi';
+import { useDeleteAccountMutation, useGetBackupSummaryQuery } from '@data/session/sessionApi';
 import { selectSession } from '@data/session/sessionSlice';
 import { showToast, type ConfirmSheetProps } from '@ui/shared/components';
 import { getErrorMessage } from '@ui/shared/errors';
@@ -31,6 +31,8 @@ export function useDeleteAccountModel(): DeleteAccountModel {
   const [erasesDeviceData, setErasesDeviceData] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteAccount, deletion] = useDeleteAccountMutation();
+  const { data: summary } = useGetBackupSummaryQuery();
+  const eraseKey = summary?.hiddenCount ? 'deletion.confirmEraseHidden' : 'deletion.confirmErase';
 
   async function confirmDeletion(): Promise<void> {
     const { error } = await deleteAccount({ erasesDeviceData });
@@ -60,7 +62,7 @@ export function useDeleteAccountModel(): DeleteAccountModel {
       isVisible: isConfirming,
       isBusy: deletion.isLoading,
       title: t('deletion.confirmTitle'),
-      body: t(erasesDeviceData ? 'deletion.confirmErase' : 'deletion.confirmKeep'),
+      body: t(erasesDeviceData ? eraseKey : 'deletion.confirmKeep'),
       confirmLabel: t('deletion.confirm'),
       error: deletion.error && getErrorMessage(deletion.error),
       onConfirm: confirmDeletion,

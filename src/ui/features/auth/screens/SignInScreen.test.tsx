@@ -119,6 +119,17 @@ describe('code step', () => {
     expect(device.api.server.mailbox).toHaveLength(2);
   });
 
+  test('a new code clears the digits and the error of the previous one', async () => {
+    fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123');
+    await pressButton('Confirm code');
+    await screen.findByText('Enter all 6 digits.');
+    device.gateways.clock.advanceTime(30_000);
+    await pressButton('Send a new code');
+    await screen.findByText('New code sent');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    expect(screen.queryByText('Enter all 6 digits.')).toBeNull();
+  });
+
   test('going back returns to the address', async () => {
     await screen.findByLabelText('6-digit code');
     await pressButton('Back');

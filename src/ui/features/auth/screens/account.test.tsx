@@ -105,6 +105,16 @@ describe('account deletion', () => {
     expect(await gateways.database.execute('SELECT id FROM matches')).toEqual([]);
   });
 
+  test("erasing warns about another account's matches", async () => {
+    const { gateways } = await openDeleteAccount();
+    await gateways.database.execute(`INSERT INTO accounts (id) VALUES ('other')`);
+    await gateways.database.execute(`UPDATE matches SET owner_id = 'other'`);
+    await deliverRecording(gateways, laterRecording);
+    await pressButton(/Erase device data/, 'switch');
+    await pressButton('Delete my account');
+    expect(await screen.findByText(/matches from another account/)).toBeOnTheScreen();
+  });
+
   test('a failure is shown in the confirmation, and the account stays', async () => {
     const { server, network } = await openDeleteAccount();
     network.setFault('DELETE /me', refuseConnection);

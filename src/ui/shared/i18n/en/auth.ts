@@ -43,6 +43,9 @@ export const auth = {
     title: 'You’re signed in',
     body: 'From now on your matches are backed up automatically.',
     busyBody: 'You can leave this screen. Your backup carries on while Mezzala is open.',
+    hiddenTitle: 'Missing some matches?',
+    hiddenBody:
+      'Matches from another account are still on this phone. Sign in to that account to see them.',
   },
   backup: {
     progress: '{{doneCount}} of {{matchCount}}',
@@ -105,6 +108,8 @@ export const auth = {
     confirmTitle: 'Delete your account?',
     confirmKeep: 'Your backup and teams are lost for good. Your matches stay on this phone.',
     confirmErase: 'Your backup, your teams and every match on this phone are lost for good.',
+    confirmEraseHidden:
+      'Your backup, your teams and every match on this phone are lost for good. That includes matches from another account that aren’t backed up yet.',
     confirm: 'Delete for good',
     finished: 'Account deleted',
     signedOut: 'Sign in to delete your account',
