@@ -128,6 +128,7 @@ test('phones send again what a restore of the database from an older copy has lo
   const manual = readFileSync(path.join(PROJECT_DIRECTORY, 'docs', 'deployment.md'), 'utf8');
   await postgres.runSql(manual.match(/^UPDATE account SET revision .*;$/m)![0]);
   await api.start();
+  expect(await readMatches()).not.toEqual(expectedMatches);
 
   await expectConsistency();
   expect(await readMatches()).toEqual(expectedMatches);
