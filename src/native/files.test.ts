@@ -1,6 +1,6 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { Linking, Platform } from 'react-native';
@@ -39,6 +39,13 @@ test('reads every byte value of a picked file whose URL is percent-encoded', asy
     .mockResolvedValue([{ uri: FILE_URL, name: 'Cup final.fit', size: 256 }] as never);
   const [file] = await createFiles().pickFiles();
   expect(await file.readBytes()).toEqual(BYTES);
+});
+
+test.each([0, 512 * 1024, 600_001])('reads a file of %i bytes in chunks', async sizeBytes => {
+  const expected = randomBytes(sizeBytes);
+  writeFileSync(PATH, expected);
+  const file = await launchWithUrl(FILE_URL);
+  expect(expected.equals(await file.readBytes())).toBe(true);
 });
 
 test('a cancelled picker gives no file', async () => {

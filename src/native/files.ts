@@ -1,4 +1,4 @@
-import { copyFile, moveFile, readFile, stat } from '@dr.pogodin/react-native-fs';
+import { copyFile, moveFile, read, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 import { strToU8 } from 'fflate';
 import { Linking, Platform } from 'react-native';
@@ -9,6 +9,7 @@ import type { FilesGateway, InputFile } from '@data/gateways/files';
 import type { CreateTemporaryPath } from './temporaryFiles';
 
 const FILE_URL_PATTERN = /^(file|content):\/\//;
+const READ_CHUNK_BYTES = 256 * 1024;
 
 /** react-native-fs takes a content:// URL as it is, but does not percent-decode a file:// URL. */
 function toLocation(url: string): string {
@@ -19,19 +20,34 @@ function getFileName(url: string): string {
   return decodeURIComponent(url).split(/[/:]/).pop() ?? url;
 }
 
-async function readBytes(location: string): Promise<Uint8Array> {
-  // In react-native-fs, `ascii` is Latin-1: one character for each byte.
-  return strToU8(await readFile(location, 'ascii'), true);
+/**
+ * `readFile` would hold several base64 copies of the whole file, which for an archive of 100 MB
+ * exceeds Android's Java heap, and would decode it in one task on the JavaScript thread.
+ */
+async function readBytes(path: string): Promise<Uint8Array> {
+  const bytes = new Uint8Array((await stat(path)).size);
+  for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+    // In react-native-fs, `ascii` is Latin-1: one character for each byte.
+    bytes.set(strToU8(await read(path, READ_CHUNK_BYTES, offset, 'ascii'), true), offset);
+  }
+  return bytes;
 }
 
-async function pickFiles(): Promise<InputFile[]> {
+/** A content:// URL can be a pipe, which has no size and cannot be read at an offset. */
+async function readPickedFile(url: string, createPath: CreateTemporaryPath): Promise<Uint8Array> {
+  const path = await createPath('picked');
+  await copyFile(toLocation(url), path);
+  return readBytes(path).finally(() => unlink(path));
+}
+
+async function pickFiles(createPath: CreateTemporaryPath): Promise<InputFile[]> {
   try {
     // FIT, GPX and TCX have no MIME type that providers agree on, so any file can be picked.
     const documents = await pick({ allowMultiSelection: true });
     return documents.map(({ name, size, uri }) => ({
       name: name ?? getFileName(uri),
       sizeBytes: size,
-      readBytes: () => readBytes(toLocation(uri)),
+      readBytes: () => readPickedFile(uri, createPath),
     }));
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -77,7 +93,7 @@ export function createFilesGateway(createPath: CreateTemporaryPath): FilesGatewa
   }
 
   return {
-    pickFiles,
+    pickFiles: () => pickFiles(createPath),
     onFilesOpened(listener) {
       void checkLaunchUrl();
       return openings.subscribe(listener);

@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { createPushGateway } from './push';
@@ -53,4 +53,37 @@ test('schedules the 50 earliest future messages', async () => {
     .mock.calls.map(([{ id }]) => id);
   expect(notifee.cancelTriggerNotifications).toHaveBeenCalledTimes(1);
   expect(scheduledIds).toEqual(messages.slice(1, 51).map(({ id }) => id));
+});
+
+test('posts nothing on iOS without the permission', async () => {
+  const denial = { authorizationStatus: AuthorizationStatus.DENIED } as never;
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValueOnce(denial)
+    .mockResolvedValueOnce(denial);
+  const push = createPush();
+  await push.showLocal(MESSAGE);
+  await push.replaceScheduled([{ ...MESSAGE, timestampMs: NOW_MS + 1 }]);
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+});
+
+test('concurrent registrations share one permission request', async () => {
+  const push = createPush();
+  expect(await Promise.all([push.register(), push.register()])).toEqual([true, true]);
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  await push.register();
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(2);
+});
+
+test('a later replacement cancels what a concurrent earlier one schedules', async () => {
+  const push = createPush();
+  await Promise.all([
+    push.replaceScheduled([{ ...MESSAGE, timestampMs: NOW_MS + 1 }]),
+    push.replaceScheduled([]),
+  ]);
+  const [creationOrder] = jest.mocked(notifee.createTriggerNotification).mock.invocationCallOrder;
+  const [, cancellationOrder] = jest.mocked(notifee.cancelTriggerNotifications).mock
+    .invocationCallOrder;
+  expect(cancellationOrder).toBeGreaterThan(creationOrder);
 });

@@ -6,12 +6,14 @@ import notifee, {
   TriggerType,
   type Event,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import type { Clock } from '@data/gateways';
 import { createEventQueue } from '@data/gateways/eventQueue';
-import type { PushGateway, PushMessage } from '@data/gateways/push';
+import type { PushGateway, PushMessage, ScheduledMessage } from '@data/gateways/push';
+import { createMutex } from '@data/workers/mutex';
 
 const CHANNEL_ID = 'team';
 /** iOS keeps at most 64 pending notifications and Android's notifee at most 50. */
@@ -39,9 +41,20 @@ function toNotification({ id, title, body, teamId }: PushMessage): Notification 
   };
 }
 
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** Without the permission, iOS can reject a notification request. Android accepts and hides it. */
+async function canPostNotifications(): Promise<boolean> {
+  return Platform.OS !== 'ios' || isAuthorized(await notifee.getNotificationSettings());
+}
+
 /** Create it while the bundle loads: Android delivers background presses before any render. */
 export function createPushGateway(clock: Clock, channelName: string): PushGateway {
   const openings = createEventQueue<PushMessage>();
+  const scheduleMutex = createMutex();
+  let permissionRequest: Promise<boolean> | undefined;
 
   function publishOpening(notification: Notification | undefined): void {
     if (notification?.data) {
@@ -70,31 +83,40 @@ export function createPushGateway(clock: Clock, channelName: string): PushGatewa
     void notifee.getInitialNotification().then(launch => publishOpening(launch?.notification));
   }
 
+  async function replaceScheduled(messages: ScheduledMessage[]): Promise<void> {
+    await notifee.cancelTriggerNotifications();
+    if (!(await canPostNotifications())) return;
+    await createChannel();
+    const upcomingMessages = messages
+      .filter(({ timestampMs }) => timestampMs > clock.now())
+      .sort((first, second) => first.timestampMs - second.timestampMs)
+      .slice(0, MAX_SCHEDULED_COUNT);
+    for (const message of upcomingMessages) {
+      await notifee.createTriggerNotification(toNotification(message), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: message.timestampMs,
+        // An inexact alarm fires in Doze mode and needs no permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      });
+    }
+  }
+
   return {
-    async register() {
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    register() {
+      // Android cancels a permission request that starts while another is on the screen.
+      permissionRequest ??= notifee
+        .requestPermission()
+        .then(isAuthorized)
+        .finally(() => (permissionRequest = undefined));
+      return permissionRequest;
     },
     onMessage: openings.subscribe,
     async showLocal(message) {
+      if (!(await canPostNotifications())) return;
       await createChannel();
       await notifee.displayNotification(toNotification(message));
     },
-    async replaceScheduled(messages) {
-      await createChannel();
-      await notifee.cancelTriggerNotifications();
-      const upcomingMessages = messages
-        .filter(({ timestampMs }) => timestampMs > clock.now())
-        .sort((first, second) => first.timestampMs - second.timestampMs)
-        .slice(0, MAX_SCHEDULED_COUNT);
-      for (const message of upcomingMessages) {
-        await notifee.createTriggerNotification(toNotification(message), {
-          type: TriggerType.TIMESTAMP,
-          timestamp: message.timestampMs,
-          // An inexact alarm fires in Doze mode and needs no permission.
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-        });
-      }
-    },
+    // An earlier call that is still running would otherwise schedule what a later one cancelled.
+    replaceScheduled: messages => scheduleMutex.runExclusive(() => replaceScheduled(messages)),
   };
 }

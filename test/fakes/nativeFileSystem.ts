@@ -17,6 +17,8 @@ export const mkdir = (directory: string) => fs.mkdir(directory, { recursive: tru
 export const unlink = (file: string) => fs.rm(file, { recursive: true });
 export const readFile = (file: string, encoding: Encoding = 'utf8') =>
   fs.readFile(file, NODE_ENCODINGS[encoding]);
+export const read = async (file: string, length: number, position: number, encoding: Encoding) =>
+  (await fs.readFile(file)).toString(NODE_ENCODINGS[encoding], position, position + length);
 export const writeFile = (file: string, text: string, encoding: Encoding = 'utf8') =>
   fs.writeFile(file, text, NODE_ENCODINGS[encoding]);
 export const appendFile = (file: string, text: string, encoding: Encoding = 'utf8') =>
