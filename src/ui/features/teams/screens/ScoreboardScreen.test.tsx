@@ -46,7 +46,7 @@ test('an indoor match shows no GPS figure', async () => {
   await pressButton('1st Ben, energy 80, Indoor estimate');
 
   expect(screen.getByText('Duration')).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Distance|Top speed)$/)).toBeNull();
+  expect(screen.queryByText(/^(Distance|Top speed)$/)).not.toBeOnTheScreen();
 });
 
 test('a match without a score has no rank', async () => {

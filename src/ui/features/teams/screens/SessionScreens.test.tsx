@@ -149,7 +149,7 @@ describe('answering', () => {
 
     expect(await screen.findByText('Answers closed at kick-off')).toBeOnTheScreen();
     expect(screen.getByText('Didn’t answer')).toBeOnTheScreen();
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   test('the detail lists who is going and who has not answered', async () => {

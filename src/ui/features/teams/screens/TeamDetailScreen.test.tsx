@@ -29,7 +29,9 @@ describe('roles', () => {
     await screen.findByText('No announcements yet');
     await pressButton('Team options');
 
-    expect(screen.queryByText(/Invite code|Post announcement|Rename team|Delete team/)).toBeNull();
+    expect(
+      screen.queryByText(/Invite code|Post announcement|Rename team|Delete team/),
+    ).not.toBeOnTheScreen();
   });
 
   test('an admin who is not the creator can only remove players', async () => {
@@ -40,8 +42,8 @@ describe('roles', () => {
     await pressButton('Manage Cal');
 
     expect(screen.getByText('Remove member')).toBeOnTheScreen();
-    expect(screen.queryByText('Make admin')).toBeNull();
-    expect(screen.queryByLabelText('Manage Ana')).toBeNull();
+    expect(screen.queryByText('Make admin')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Manage Ana')).not.toBeOnTheScreen();
   });
 
   test('the last admin can leave only after promoting someone', async () => {
@@ -201,7 +203,7 @@ describe('offline', () => {
     network.clearFaults();
     await pressButton('Retry');
 
-    await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
   });
 
   test('a revoked session replaces the team with the sign-in prompt', async () => {
@@ -211,6 +213,6 @@ describe('offline', () => {
     api.server.revokeSession(session.token);
 
     expect(await screen.findByText('Sign in to use teams')).toBeOnTheScreen();
-    expect(screen.queryByText('Ben (you)')).toBeNull();
+    expect(screen.queryByText('Ben (you)')).not.toBeOnTheScreen();
   });
 });

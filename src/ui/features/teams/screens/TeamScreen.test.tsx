@@ -160,7 +160,7 @@ describe('the sharing prompt', () => {
 
   async function answerPrompt(buttonName) {
     await pressButton(buttonName);
-    await waitFor(() => expect(screen.queryByText('Teammates see')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Teammates see')).not.toBeOnTheScreen());
   }
 
   test('sharing applies to new matches only', async () => {
