@@ -57,7 +57,7 @@ test.describe('with one match', () => {
     await dragAcross(page.getByTestId('pitch-canvas'), 0.5, 0.6);
     await pressButton(page, 'Save');
 
-    await expect(page.getByText('Pitch adjusted by you')).toBeVisible();
+    await expect(page.getByText('Your pitch')).toBeVisible();
     await expect(heatBand).not.toHaveAttribute('d', fittedPath);
   });
 

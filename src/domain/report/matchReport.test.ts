@@ -7,8 +7,9 @@ import {
 } from '@test/factories/recording';
 import { recordingArbitrary } from '@test/factories/recordingArbitrary';
 import { analyzeRecording } from '../analysis/analyzeRecording';
+import { analyzeHalves } from './halves';
 import { buildMatchReport } from './matchReport';
-import { buildPitchView } from './pitchView';
+import { buildHeatmap, buildSprintLines } from './pitchView';
 import { buildRoute } from './route';
 import { buildSpeedCurve } from './speedCurve';
 
@@ -16,6 +17,11 @@ const halfTime = { startSec: 480, endSec: 600 };
 
 function buildReport(recording, options) {
   return buildMatchReport(recording, { ...recording, trim: null, ...options });
+}
+
+function buildHalves(recording, trim = null) {
+  const report = buildReport(recording, { trim });
+  return report.halfTime && analyzeHalves(recording, { ...recording, trim }, report.halfTime);
 }
 
 function getDurations(zones) {
@@ -32,7 +38,7 @@ test('a sprint is listed with its active minute and top speed', () => {
 test('the halves divide the match at half-time', () => {
   const recording = createRecording({ pauses: [halfTime] });
 
-  const { first, second } = buildReport(recording).halves;
+  const { first, second } = buildHalves(recording);
 
   expect([first.durationSec, second.durationSec]).toEqual([480, 600]);
   expect(first.distanceM + second.distanceM).toBeCloseTo(
@@ -44,7 +50,7 @@ test('the halves divide the match at half-time', () => {
 test('a break marked by a trim becomes half-time, within the trimmed ends', () => {
   const trim = { startSec: 60, endSec: 1140, breaks: [halfTime] };
 
-  const { first, second } = buildReport(createRecording(), { trim }).halves;
+  const { first, second } = buildHalves(createRecording(), trim);
 
   expect([first.durationSec, second.durationSec]).toEqual([420, 540]);
 });
@@ -107,7 +113,9 @@ test('no view of any valid recording contains a non-finite number', () => {
         report,
         buildRoute(report),
         buildSpeedCurve(recording),
-        report.fittedPitch && buildPitchView(report, options),
+        buildHalves(recording),
+        report.fittedPitch && buildHeatmap(report, options),
+        report.fittedPitch && buildSprintLines(report, options),
       ];
 
       const text = JSON.stringify(views, (_, value) =>

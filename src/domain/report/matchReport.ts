@@ -1,9 +1,9 @@
-import { getTrimBounds, toActiveSec } from '../analysis/activeTime';
+import { toActiveSec } from '../analysis/activeTime';
 import { analyzeRecording, type MatchAnalysis } from '../analysis/analyzeRecording';
 import { DISTANCE_SCALE, getRowIndex } from '../analysis/minuteStats';
 import { roundHalfUp, toKmh } from '../math';
 import { getGaps } from '../trim';
-import type { Interval, Match, MatchFigures, Recording } from '../types';
+import type { Interval, Match, Recording } from '../types';
 import { buildHeartRateCurve, type HeartRatePoint } from './heartRateCurve';
 import { buildTrackLayout, type TrackLayout } from './trackLayout';
 import {
@@ -21,11 +21,6 @@ export interface Sprint extends Interval {
   topSpeedKmh: number;
 }
 
-export interface Halves {
-  first: MatchFigures;
-  second: MatchFigures;
-}
-
 /** Everything that the screens show beyond the stored figures. Times are elapsed seconds. */
 export interface MatchReport extends TrackLayout {
   /** The pauses and trim breaks between active intervals. */
@@ -34,7 +29,6 @@ export interface MatchReport extends TrackLayout {
   heartRateCurve: HeartRatePoint[][];
   speedZones: Zone<SpeedZoneId>[];
   heartRateZones: Zone<HeartRateZoneId>[];
-  halves: Halves | null;
 }
 
 export function buildMatchReport(
@@ -50,7 +44,6 @@ export function buildMatchReport(
     heartRateCurve: buildHeartRateCurve(analysis),
     speedZones: calculateSpeedZones(analysis),
     heartRateZones: calculateHeartRateZones(analysis),
-    halves: layout.halfTime && analyzeHalves(recording, analysis.figures, layout.halfTime),
   };
 }
 
@@ -64,20 +57,4 @@ function listSprints({ segments, minuteStats }: MatchAnalysis): Sprint[] {
       topSpeedKmh: toKmh(topSpeedMs),
     })),
   );
-}
-
-function analyzeHalves(
-  recording: Recording,
-  { gender, trim }: MatchFigures,
-  halfTime: Interval,
-): Halves {
-  const bounds = getTrimBounds(recording, trim);
-  function analyzeHalf(startSec: number, endSec: number): MatchFigures {
-    const halfTrim = { startSec, endSec, breaks: trim?.breaks ?? [] };
-    return analyzeRecording(recording, { gender, trim: halfTrim }).figures;
-  }
-  return {
-    first: analyzeHalf(bounds.startSec, halfTime.startSec),
-    second: analyzeHalf(halfTime.endSec, bounds.endSec),
-  };
 }

@@ -1,6 +1,6 @@
 import { createRecording } from '@test/factories/recording';
 import { createPitchProjection } from './pitchProjection';
-import { buildPitchView } from './pitchView';
+import { buildHeatmap, buildSprintLines } from './pitchView';
 import { buildThumbnail } from './thumbnail';
 
 const pitch = { eastM: 0, northM: 0, bearingDeg: 90, lengthM: 105, widthM: 68 };
@@ -18,8 +18,12 @@ const report = {
   ],
 };
 
-function buildView(options) {
-  return buildPitchView(report, { pitch, period: 'full', rotateSecondHalf: false, ...options });
+function buildView(overrides) {
+  const options = { pitch, period: 'full', rotateSecondHalf: false, ...overrides };
+  return {
+    heatPaths: buildHeatmap(report, options),
+    sprintLines: buildSprintLines(report, options),
+  };
 }
 
 /** The sides of the halfway line on which the rings of the coolest band start. */

@@ -24,26 +24,25 @@ export interface PitchTrack {
 export interface SprintLine {
   /** The index in the report's `sprints`. */
   sprintIndex: number;
+  /** In `PITCH_VIEW_BOX` coordinates. A point may lie outside the box. */
   points: Point[];
 }
 
-/** Every coordinate is in `PITCH_VIEW_BOX` and may lie outside it. */
-export interface PitchView {
-  heatPaths: string[];
-  sprintLines: SprintLine[];
+/** One SVG path for each heat band, in `PITCH_VIEW_BOX` coordinates. */
+export function buildHeatmap(track: PitchTrack, options: PitchViewOptions): string[] {
+  return buildHeatPaths(getHeatPoints(track, options), FULL_DETAIL);
 }
 
-export function buildPitchView(
+export function buildSprintLines(
   report: PitchTrack & { sprints: readonly Interval[] },
   options: PitchViewOptions,
-): PitchView {
+): SprintLine[] {
   const project = createPlayProjection(report.halfTime, options);
-  const sprintLines = report.sprints.flatMap((sprint, sprintIndex) =>
+  return report.sprints.flatMap((sprint, sprintIndex) =>
     isInPeriod(sprint.startSec, report.halfTime, options.period)
       ? [{ sprintIndex, points: selectSprintPositions(report.positions, sprint).map(project) }]
       : [],
   );
-  return { heatPaths: buildHeatPaths(getHeatPoints(report, options), FULL_DETAIL), sprintLines };
 }
 
 export function getHeatPoints(track: PitchTrack, options: PitchViewOptions): HeatPoint[] {

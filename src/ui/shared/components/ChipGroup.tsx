@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
+
+/** Below this width four chips fit in a card only with less padding. */
+const COMPACT_SCREEN_WIDTH = 360;
 
 export function ChipGroup<Value extends string | number>({
   label,
@@ -13,6 +16,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -25,7 +29,7 @@ export function ChipGroup<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.chip, isSelected && styles.selected]}>
+            <View style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}>
               <AppText variant="captionStrong" color={isSelected ? 'onAccentSoft' : 'text'}>
                 {option.label}
               </AppText>
@@ -53,5 +57,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  compact: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
 }));

@@ -36,8 +36,14 @@ export type MatchWithTrack = MatchDetail & Track;
 
 /** The stored figures of a match. It stays loading while `matchId` is undefined. */
 export function useMatchState(matchId: string | undefined): MatchState {
-  const { data, currentData, error, refetch } = useGetMatchQuery(matchId ?? skipToken);
-  if (error && currentData === undefined) {
+  const { data, error, refetch } = useGetMatchQuery(matchId ?? skipToken, {
+    // Every change to any match reloads this query. Only a different result causes a render.
+    selectFromResult: result => ({
+      data: result.data,
+      error: result.currentData === undefined ? result.error : undefined,
+    }),
+  });
+  if (error) {
     return { status: 'failed', message: getErrorMessage(error), retry: refetch };
   }
   if (data === null) return { status: 'deleted' };

@@ -52,7 +52,9 @@ function useBackupState(): BackupState {
 
 function useForm(): FormCardProps | null {
   const formatDate = useDateFormatter();
-  const { data: newestFirst = [] } = useGetRecentScoresQuery();
+  const { data: newestFirst = [] } = useGetRecentScoresQuery(undefined, {
+    selectFromResult: ({ data }) => ({ data }),
+  });
   const scores = [...newestFirst].reverse();
   const trend = calculateFormTrend(scores.map(score => score.energyScore));
   if (!trend || scores.length < 2) return null;

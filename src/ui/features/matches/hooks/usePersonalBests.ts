@@ -11,15 +11,18 @@ const PERSONAL_BEST_METRICS: PersonalBestMetric[] = [
 
 /** The metrics in which each match holds the best, by match id. A sole match holds none. */
 export function usePersonalBests(): Map<string, PersonalBestMetric[]> {
-  const { data } = useGetLifetimeStatsQuery();
+  const { bests } = useGetLifetimeStatsQuery(undefined, {
+    selectFromResult: ({ data }) => ({
+      bests: data && data.totals.matchCount > 1 ? data.personalBests : null,
+    }),
+  });
   return useMemo(() => {
     const metricsByMatchId = new Map<string, PersonalBestMetric[]>();
-    if (!data || data.totals.matchCount < 2) return metricsByMatchId;
     for (const metric of PERSONAL_BEST_METRICS) {
-      const matchId = data.personalBests[metric]?.matchId;
+      const matchId = bests?.[metric]?.matchId;
       if (matchId)
         metricsByMatchId.set(matchId, [...(metricsByMatchId.get(matchId) ?? []), metric]);
     }
     return metricsByMatchId;
-  }, [data]);
+  }, [bests]);
 }

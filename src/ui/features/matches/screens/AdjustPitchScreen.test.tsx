@@ -27,7 +27,7 @@ test('a saved pitch is no longer approximate and opens as it was saved', async (
 
   await pressButton('Save');
 
-  await screen.findByText('Pitch adjusted by you');
+  await screen.findByText('Your pitch');
   await openEditor();
   expect(readSize()).toEqual([length + 1, width - 1]);
 });
@@ -37,13 +37,13 @@ test('a later match at the venue reuses the adjustment', async () => {
   await pressButton('Longer');
   const adjustedSize = readSize();
   await pressButton('Save');
-  await screen.findByText('Pitch adjusted by you');
+  await screen.findByText('Your pitch');
   await pressButton('Back');
 
   await deliverRecording(gateways, createRecordingOn(10));
   await openMatch(/^Sat 10 Oct/);
 
-  expect(screen.getByText('Your pitch at this venue')).toBeVisible();
+  expect(screen.getByText('Your venue’s pitch')).toBeVisible();
   await openEditor();
   expect(readSize()).toEqual(adjustedSize);
 });
@@ -52,7 +52,7 @@ test('saving after Reset makes the pitch approximate again', async () => {
   await renderEditor();
   await pressButton('Move left');
   await pressButton('Save');
-  await screen.findByText('Pitch adjusted by you');
+  await screen.findByText('Your pitch');
   await openEditor();
 
   await pressButton('Reset');

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { getMaxHeartRate } from '@domain/energyScore';
+import { analyzeHalves } from '@domain/report/halves';
 import { Screen, ScreenHeader } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 
@@ -12,14 +13,19 @@ import { useMatchLabels } from '../hooks/useMatchLabels';
 import { useMatchWithTrackState, type MatchWithTrack } from '../hooks/useMatchState';
 import { useMatchText } from '../hooks/useMatchText';
 
-function Breakdown({ match, report }: MatchWithTrack): ReactElement {
+function Breakdown({ match, recording, report }: MatchWithTrack): ReactElement {
   const t = useMatchText();
   const navigation = useNavigation();
   const { heading } = useMatchLabels(match);
+  const { gender, trim } = match;
+  const halves = useMemo(
+    () => report.halfTime && analyzeHalves(recording, { gender, trim }, report.halfTime),
+    [recording, gender, trim, report],
+  );
   return (
     <Screen header={<ScreenHeader title={t('breakdown.title')} subtitle={heading} />}>
       <HalvesCard
-        halves={report.halves}
+        halves={halves}
         indoor={match.indoor}
         onMarkHalfTime={() => navigation.navigate('TrimMatch', { matchId: match.id })}
       />

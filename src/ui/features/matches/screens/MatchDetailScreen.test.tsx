@@ -208,13 +208,13 @@ describe('the pitch', () => {
     selectPitchView('Sprints');
     const turnedPath = screen.getByTestId('sprints-normal').props.d;
 
-    await pressButton(/^2nd half turned.*Undo$/);
+    await pressButton(/^Flip 2nd half/, 'checkbox');
 
-    await screen.findByText('2nd half shown as played');
+    await screen.findByRole('checkbox', { checked: false });
     expect(screen.getByTestId('sprints-normal').props.d).not.toBe(turnedPath);
     await pressButton('Back');
     await openMatch();
-    expect(screen.getByText('2nd half shown as played')).toBeVisible();
+    expect(screen.getByRole('checkbox', { checked: false })).toBeVisible();
   });
 
   test('a track that fits no pitch shows only its route', async () => {

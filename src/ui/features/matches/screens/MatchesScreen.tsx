@@ -4,7 +4,6 @@ import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItemInfo } f
 
 import type { MatchListItem } from '@data/matches/matchQueries';
 import {
-  AppText,
   Banner,
   IconButton,
   Screen,
@@ -16,10 +15,9 @@ import { spacing, useTheme } from '@ui/shared/theme';
 
 import { FormCard } from '../components/list/FormCard';
 import { MatchesNotices } from '../components/list/MatchesNotices';
+import { MatchListCell } from '../components/list/MatchListCell';
 import { MatchListPlaceholder } from '../components/list/MatchListPlaceholder';
-import { MatchRow } from '../components/list/MatchRow';
 import { useMatchesModel, type BackupState } from '../hooks/useMatchesModel';
-import { useDateFormatter } from '../hooks/useMatchLabels';
 import { useMatchText } from '../hooks/useMatchText';
 
 const SYNC_ICONS: Record<BackupState['status'], IconName> = {
@@ -35,7 +33,6 @@ export function MatchesScreen(): ReactElement {
   const t = useMatchText();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const formatDate = useDateFormatter();
   const model = useMatchesModel();
   const { list, backup, form } = model;
   const { matches = [], failure, loadNextPage } = list.status === 'ready' ? list : {};
@@ -46,28 +43,14 @@ export function MatchesScreen(): ReactElement {
   );
 
   function renderMatch({ item, index }: ListRenderItemInfo<MatchListItem>): ReactElement {
-    const month = formatDate(item, 'month');
-    const startsMonth = index === 0 || month !== formatDate(matches[index - 1], 'month');
     return (
-      <View style={styles.item}>
-        {startsMonth && (
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="label"
-            color="secondary"
-            style={styles.month}
-          >
-            {month}
-          </AppText>
-        )}
-        <MatchRow
-          match={item}
-          bestMetrics={model.personalBests.get(item.id)}
-          showsSyncState={backup.status !== 'signedOut'}
-          onPress={openMatch}
-        />
-      </View>
+      <MatchListCell
+        match={item}
+        newerMatch={matches[index - 1]}
+        bestMetrics={model.personalBests.get(item.id)}
+        showsSyncState={backup.status !== 'signedOut'}
+        onPress={openMatch}
+      />
     );
   }
 
@@ -118,7 +101,7 @@ export function MatchesScreen(): ReactElement {
         ListEmptyComponent={<MatchListPlaceholder list={list} />}
         ListFooterComponent={
           failure && (
-            <View style={styles.item}>
+            <View style={styles.footer}>
               <Banner
                 tone="danger"
                 icon="alert-circle-outline"
@@ -137,6 +120,5 @@ const styles = StyleSheet.create({
   // A `gap` would make the list misjudge the height of the rows that it has unmounted.
   content: { gap: 0 },
   header: { gap: spacing.md },
-  item: { paddingTop: spacing.md },
-  month: { marginTop: spacing.xs, marginBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
 });

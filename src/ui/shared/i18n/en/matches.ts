@@ -17,7 +17,7 @@ const metric = {
 const list = {
   list: {
     emptyTitle: 'Start a session from your watch',
-    emptyBody: 'Your match shows up here when you tap End.',
+    emptyBody: 'Tap End on your watch and the match shows up here.',
     import: 'Import a watch file',
     importButton: 'Import',
     bestCount: '{{count}} bests',
@@ -126,17 +126,15 @@ const detail = {
     viewLabel: 'Pitch view',
     view: { heatmap: 'Heatmap', sprints: 'Sprints', route: 'Route' },
     periodLabel: 'Part of the match',
-    wholeMatch: 'Whole match',
     onlyYou: 'Only you',
     source: {
       approximate: 'Approximate pitch',
-      own: 'Pitch adjusted by you',
-      venue: 'Your pitch at this venue',
+      own: 'Your pitch',
+      venue: 'Your venue’s pitch',
     },
-    turned: '2nd half turned to play one way',
-    notTurned: '2nd half shown as played',
-    undoTurn: 'Undo',
-    turn: 'Turn it',
+    adjust: 'Adjust',
+    flip: 'Flip 2nd half',
+    flipLabel: 'Flip 2nd half, so that you play the same way in both halves',
     offPitch: 'This route doesn’t fit on a pitch',
     offPitchNote:
       'This route doesn’t fit on a pitch. If it includes your way there or home, trim that off.',
@@ -247,7 +245,7 @@ const analysis = {
     speedNote: 'Minutes at each speed',
     estimatedSpeedNote: 'Minutes at each estimated speed',
     heartRateTitle: 'Heart-rate zones',
-    heartRateNote: 'Minutes in each zone, for a maximum of {{max}} bpm',
+    heartRateNote: 'Minutes, for a maximum of {{max}} bpm',
     name: {
       walking: 'Walking',
       jogging: 'Jogging',
@@ -293,7 +291,6 @@ const analysis = {
         'Accelerations, decelerations and direction changes together. {{agilityPerMinute}} a minute earn full marks.',
     },
     running: 'Running',
-
     body: 'Time and effort',
     metric: {
       durationSec: 'From Start to End, without pauses and anything you trimmed.',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GPS_METRICS } from '@domain/comparison';
-import type { Halves } from '@domain/report/matchReport';
+import type { Halves } from '@domain/report/halves';
 import type { MatchFigures } from '@domain/types';
 import { AppText, Button, Card } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';

@@ -1,5 +1,5 @@
 import { extent } from 'd3-array';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
@@ -29,7 +29,7 @@ interface HeartRateChartProps {
   maxHr: number;
 }
 
-export function HeartRateChart({
+export const HeartRateChart = memo(function HeartRateChart({
   curve,
   durationSec,
   halfTimeMinute,
@@ -102,7 +102,7 @@ export function HeartRateChart({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },

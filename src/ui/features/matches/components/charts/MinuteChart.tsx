@@ -1,6 +1,6 @@
 import { maxIndex } from 'd3-array';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { MinuteStat } from '@domain/types';
@@ -25,7 +25,10 @@ interface MinuteChartProps {
   halfTimeMinute: number | null;
 }
 
-export function MinuteChart({ minuteStats, halfTimeMinute }: MinuteChartProps): ReactElement {
+export const MinuteChart = memo(function MinuteChart({
+  minuteStats,
+  halfTimeMinute,
+}: MinuteChartProps): ReactElement {
   const t = useMatchText();
   const { colors } = useTheme();
   const [metric, setMetric] = useState<MinuteMetric>('distanceM');
@@ -65,22 +68,15 @@ export function MinuteChart({ minuteStats, halfTimeMinute }: MinuteChartProps): 
       <AppText role="heading" aria-level={2} variant="heading">
         {t('minutes.title')}
       </AppText>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chips}
-        contentContainerStyle={styles.chipsContent}
-      >
-        <ChipGroup
-          label={t('minutes.metricLabel')}
-          options={MINUTE_METRICS.map(value => ({ value, label: t(`minutes.metric.${value}`) }))}
-          value={metric}
-          onChange={value => {
-            setMetric(value);
-            setTouchedIndex(null);
-          }}
-        />
-      </ScrollView>
+      <ChipGroup
+        label={t('minutes.metricLabel')}
+        options={MINUTE_METRICS.map(value => ({ value, label: t(`minutes.metric.${value}`) }))}
+        value={metric}
+        onChange={value => {
+          setMetric(value);
+          setTouchedIndex(null);
+        }}
+      />
       <View style={styles.chart}>
         <ChartCaption
           unit={t(`minutes.unit.${metric}`)}
@@ -107,11 +103,9 @@ export function MinuteChart({ minuteStats, halfTimeMinute }: MinuteChartProps): 
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  chips: { marginHorizontal: -spacing.lg },
-  chipsContent: { paddingHorizontal: spacing.lg },
   chart: { gap: spacing.xs },
 });

@@ -51,6 +51,7 @@ export function MatchPickerSheet({
           renderItem={({ item }) => (
             <MatchOption match={item} isSelected={item.id === selectedId} onSelect={onSelect} />
           )}
+          windowSize={5}
           onEndReached={loadNextPage}
           ListEmptyComponent={<MatchListPlaceholder list={list} />}
           contentContainerStyle={styles.content}

@@ -3,68 +3,19 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Period } from '@domain/report/pitchView';
-import {
-  AppText,
-  Card,
-  ChipGroup,
-  Divider,
-  Icon,
-  SegmentedControl,
-  Touchable,
-} from '@ui/shared/components';
+import { AppText, Card, ChipGroup, SegmentedControl } from '@ui/shared/components';
 import { MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
 
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ReadyMatchDetail } from '../../hooks/useMatchDetailModel';
 import { useMatchText } from '../../hooks/useMatchText';
 import { PITCH_ASPECT_RATIO } from '../pitch/Pitch';
 import { HeatmapView, SprintsView } from '../pitch/PitchViews';
 import { RouteView } from '../pitch/RouteView';
-import { TextLink } from '../TextLink';
+import { PitchSource, PrivacyNote, RotationToggle } from './PitchFooter';
 import { TrackPlaceholder } from './TrackPlaceholder';
 
 const VIEWS = ['heatmap', 'sprints', 'route'] as const;
 const PERIODS: Period[] = ['full', 'first', 'second'];
-
-function PrivacyNote(): ReactElement {
-  const t = useMatchText();
-  const isNarrow = useIsNarrowScreen();
-  return (
-    <View accessible role="img" aria-label={t('pitch.onlyYou')} style={styles.privacy}>
-      <Icon name="lock" size={14} color="secondary" />
-      {!isNarrow && (
-        <AppText variant="caption" color="secondary">
-          {t('pitch.onlyYou')}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
-interface RotationToggleProps {
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-}
-
-function RotationToggle({ isOn, onChange }: RotationToggleProps): ReactElement {
-  const t = useMatchText();
-  const note = t(isOn ? 'pitch.turned' : 'pitch.notTurned');
-  const action = t(isOn ? 'pitch.undoTurn' : 'pitch.turn');
-  return (
-    <Touchable
-      aria-label={`${note}. ${action}`}
-      onPress={() => onChange(!isOn)}
-      style={styles.line}
-    >
-      <AppText variant="caption" color="secondary" style={styles.note}>
-        {note}
-      </AppText>
-      <AppText variant="bodyStrong" color="accent">
-        {action}
-      </AppText>
-    </Touchable>
-  );
-}
 
 export function PitchCard({
   match,
@@ -97,7 +48,12 @@ export function PitchCard({
   if (track.status === 'failed') return <Card>{renderView()}</Card>;
 
   const showsPitch = report !== null && view !== 'route';
-  const pitchSource = match.pitchAdjustment ? 'own' : effectivePitch ? 'venue' : 'approximate';
+  const pitchSource = showsPitch && (
+    <PitchSource
+      source={match.pitchAdjustment ? 'own' : effectivePitch ? 'venue' : 'approximate'}
+      onAdjust={() => navigation.navigate('AdjustPitch', { matchId: match.id })}
+    />
+  );
   return (
     <Card style={styles.card}>
       <SegmentedControl
@@ -123,32 +79,19 @@ export function PitchCard({
               onChange={setSelectedPeriod}
             />
           ) : (
-            <AppText variant="caption" color="secondary" style={styles.note}>
-              {report && t('pitch.wholeMatch')}
-            </AppText>
+            pitchSource
           )}
           <PrivacyNote />
         </View>
-        {showsPitch && (
-          <View style={styles.divider}>
-            <Divider />
-          </View>
-        )}
-        {showsPitch && hasHalves && period !== 'first' && (
-          <RotationToggle
-            isOn={rotateSecondHalf}
-            onChange={isOn => void updateMatch({ rotateSecondHalf: isOn })}
-          />
-        )}
-        {showsPitch && (
+        {hasHalves && pitchSource && (
           <View style={styles.line}>
-            <AppText variant="caption" color="secondary" style={styles.note}>
-              {t(`pitch.source.${pitchSource}`)}
-            </AppText>
-            <TextLink
-              label={t('adjust.title')}
-              onPress={() => navigation.navigate('AdjustPitch', { matchId: match.id })}
-            />
+            {pitchSource}
+            {period !== 'first' && (
+              <RotationToggle
+                isOn={rotateSecondHalf}
+                onChange={isOn => void updateMatch({ rotateSecondHalf: isOn })}
+              />
+            )}
           </View>
         )}
       </View>
@@ -162,14 +105,10 @@ const styles = StyleSheet.create({
   line: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-
     alignItems: 'center',
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  note: { flexGrow: 1, flexShrink: 1 },
-  divider: { marginTop: spacing.sm },
-  privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PersonalBestMetric } from '@data/matches/lifetimeStats';
@@ -41,14 +41,14 @@ function getResult(match: MatchListItem, t: MatchText): string {
   return match.indoor ? t('indoorEstimate') : formatMetric('distanceM', match.distanceM, t);
 }
 
-interface MatchRowProps {
+export interface MatchRowProps {
   match: MatchListItem;
   bestMetrics: PersonalBestMetric[] | undefined;
   showsSyncState: boolean;
   onPress: (matchId: string) => void;
 }
 
-export const MatchRow = memo(function MatchRow({
+export function MatchRow({
   match,
   bestMetrics = [],
   showsSyncState,
@@ -111,7 +111,7 @@ export const MatchRow = memo(function MatchRow({
       </View>
     </TouchableCard>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },

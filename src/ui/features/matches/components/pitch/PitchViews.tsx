@@ -7,7 +7,12 @@ import simplify from 'simplify-js';
 import { clamp } from '@domain/math';
 import type { MatchReport } from '@domain/report/matchReport';
 import { PITCH_VIEW_BOX } from '@domain/report/pitchProjection';
-import { buildPitchView, getHeatPoints, type PitchViewOptions } from '@domain/report/pitchView';
+import {
+  buildHeatmap,
+  buildSprintLines,
+  getHeatPoints,
+  type PitchViewOptions,
+} from '@domain/report/pitchView';
 import type { Sport } from '@domain/types';
 import { Pill } from '@ui/shared/components';
 import { pitchColors } from '@ui/shared/theme';
@@ -45,7 +50,7 @@ export const HeatmapView = memo(function HeatmapView({
   const t = useMatchText();
   return (
     <Pitch sport={sport} label={t(`pitch.heatmapSummary.${findBusiestThird(report, options)}`)}>
-      <HeatLayer paths={buildPitchView(report, options).heatPaths} />
+      <HeatLayer paths={buildHeatmap(report, options)} />
     </Pitch>
   );
 });
@@ -74,7 +79,10 @@ export function SprintsView({
   const t = useMatchText();
   const { sprintLines, trailPath } = useMemo(() => {
     const options = { pitch, period, rotateSecondHalf };
-    return { ...buildPitchView(report, options), trailPath: buildTrailPath(report, options) };
+    return {
+      sprintLines: buildSprintLines(report, options),
+      trailPath: buildTrailPath(report, options),
+    };
   }, [report, pitch, period, rotateSecondHalf]);
   const selected = sprintLines.find(line => line.sprintIndex === selectedIndex);
   return (
@@ -84,8 +92,8 @@ export function SprintsView({
           d={trailPath}
           fill="none"
           stroke={pitchColors.route}
-          strokeOpacity={selected ? 0.12 : 0.3}
-          strokeWidth={2}
+          strokeOpacity={selected ? 0.25 : 0.5}
+          strokeWidth={2.5}
         />
         <SprintLayer
           lines={sprintLines.map(line => line.points)}
