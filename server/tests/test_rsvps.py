@@ -158,6 +158,18 @@ async def test_lower_limit_moves_the_latest_answer_to_the_waiting_list(full_sess
     assert len(await third.list_notices("waitingListDemoted")) == 1
 
 
+async def test_player_who_is_moved_to_the_waiting_list_is_mailed(harness):
+    team, admin, [player] = await harness.create_squad()
+    session = await admin.create_session(team)
+    for member in (admin, player):
+        await member.set_answer(session, "going")
+
+    await admin.edit_session(session, playerLimit=1)
+
+    [mail] = await harness.deliver_mail()
+    assert (mail.to, mail.subject) == (player.email, "You're on the waiting list")
+
+
 async def test_going_sessions_are_the_upcoming_confirmed_ones_of_all_teams(harness, full_session):
     (team, admin, [_, waiting_player, _]), _ = full_session
     other_team = await waiting_player.create_team("Other team")

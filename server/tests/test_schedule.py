@@ -138,6 +138,19 @@ async def test_attendee_is_told_of_a_new_time_or_location(harness, fields, expec
     await admin.edit_session(session, **fields)
 
     assert len(await player.list_notices("sessionRescheduled")) == expected_count
+    assert [mail.to for mail in await harness.deliver_mail()] == [player.email] * expected_count
+
+
+async def test_moved_series_gives_an_attendee_one_mail_with_the_new_details(harness):
+    team, admin, [player] = await harness.create_squad()
+    first = await admin.create_session(team, occurrenceCount=2)
+    for session in await admin.list_items(team, "sessions"):
+        await player.set_answer(session, "going")
+
+    await admin.edit_session(first, start=TUESDAY_EVENING, location="Dock Road", scope="following")
+
+    [mail] = await harness.deliver_mail()
+    assert "19:00 (Europe/London)\nDock Road\n\nThe following weeks have moved too." in mail.body
 
 
 async def test_cancellation_writes_a_feed_entry_even_without_answers(harness):

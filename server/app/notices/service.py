@@ -30,7 +30,7 @@ _SELECT_PENDING = text("""
 """)
 
 _SELECT_DELIVERIES = text("""
-    SELECT notice.*, team.name AS team_name, email, time_zone
+    SELECT notice.*, team.name AS team_name, email, time_zone, location
     FROM pending_notice AS notice
     JOIN team ON team.id = notice.team_id
     JOIN account ON account.id = user_id
@@ -84,7 +84,9 @@ async def send_notices(database: AsyncSession, notices: list[PendingNotice]) -> 
     for row in rows:
         notice = Notice.model_validate(row)
         messages.append((row.user_id, NoticeMessage(notice=notice)))
-        if row.email and (mail := compose_mail(notice, row.email, row.time_zone, row.expires_at)):
+        if row.email and (
+            mail := compose_mail(notice, row.email, row.time_zone, row.location, row.expires_at)
+        ):
             database.add(mail)
     await publish_messages(database, messages)
 
