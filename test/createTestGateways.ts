@@ -42,6 +42,7 @@ const sqlJs = initSqlJs();
 export function createTestGateways(options: TestGatewayOptions = {}) {
   const switches = createSwitches(options.switches);
   const network = createNetworkStandIn(options.backend ?? UNREACHABLE_BACKEND, switches);
+  const colorSchemeChanges = createEmitter<'light' | 'dark' | null>();
   const foregroundChanges = createEmitter<boolean>();
   const keyValueStore = createMemoryStore();
   /** The next call of `pickFiles` takes these. An empty array simulates a cancelled picker. */
@@ -56,6 +57,8 @@ export function createTestGateways(options: TestGatewayOptions = {}) {
       buildNumber: '1',
       getTimeZone: () => options.timeZone ?? 'UTC',
       createUuid: (): string => randomUUID(),
+      overrideColorScheme: colorSchemeChanges.emit,
+      onColorSchemeChange: colorSchemeChanges.subscribe,
       onForegroundChange: foregroundChanges.subscribe,
       setForeground: foregroundChanges.emit,
     },

@@ -1,7 +1,7 @@
 // uuid needs crypto.getRandomValues, which Hermes lacks.
 import 'react-native-get-random-values';
 
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { getBuildNumber, getVersion } from 'react-native-device-info';
 import { v4 as createUuid } from 'uuid';
 
@@ -12,6 +12,7 @@ export const device: DeviceGateway = {
   buildNumber: getBuildNumber(),
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   createUuid: () => createUuid(),
+  overrideColorScheme: scheme => Appearance.setColorScheme(scheme ?? 'unspecified'),
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', state => {
       // iOS reports `inactive` for system prompts and the app switcher, with the app still visible.

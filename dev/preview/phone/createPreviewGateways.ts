@@ -57,6 +57,9 @@ export async function createPreviewGateways(storage: DeviceStorage): Promise<Pre
       buildNumber: 'preview',
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       createUuid: () => crypto.randomUUID(),
+      overrideColorScheme(scheme) {
+        document.documentElement.style.colorScheme = scheme ?? 'light dark';
+      },
       onForegroundChange,
     },
     files: createFilesStandIn(pickBrowserFiles),

@@ -21,6 +21,8 @@ export interface DeviceGateway {
   getTimeZone(): string;
   /** A random version 4 UUID in lower case. */
   createUuid(): string;
+  /** Sets the theme of system surfaces, such as the share sheet. Null follows the system. */
+  overrideColorScheme(scheme: 'light' | 'dark' | null): void;
   /** Calls `listener` when the app enters or leaves the foreground. */
   onForegroundChange(listener: (isForeground: boolean) => void): () => void;
 }

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 
 import { useAppSelector } from '@data/hooks';
 import { selectSettings } from '@data/preferences/preferencesSlice';
+import { useGateways } from '@ui/shared/gateways';
 import { ThemeProvider, useTheme } from '@ui/shared/theme';
 
 function ThemedStatusBar(): ReactElement {
@@ -12,6 +13,12 @@ function ThemedStatusBar(): ReactElement {
 /** Applies the theme that the player chose in Settings. */
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preference = useAppSelector(state => selectSettings(state).theme);
+  const { device } = useGateways();
+
+  useEffect(() => {
+    device.overrideColorScheme(preference === 'system' ? null : preference);
+  }, [device, preference]);
+
   return (
     <ThemeProvider preference={preference}>
       <ThemedStatusBar />
