@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   zone: { gap: spacing.xs },
   texts: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  share: { minWidth: 32 },
+  share: { minWidth: 28, marginLeft: spacing.xs },
 });

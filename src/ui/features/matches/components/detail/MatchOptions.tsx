@@ -17,8 +17,10 @@ import {
   SwitchRow,
 } from '@ui/shared/components';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ReadyMatchDetail } from '../../hooks/useMatchDetailModel';
 import { useMatchText } from '../../hooks/useMatchText';
+import { joinDetails } from '../../metricFormat';
 import { SYNC_STATE_ICONS } from '../../syncStateIcons';
 
 const VISIBILITY_ICONS = { private: 'lock-outline', team: 'account-group-outline' } as const;
@@ -33,6 +35,8 @@ export function MatchOptions({
   deletion,
 }: ReadyMatchDetail): ReactElement {
   const t = useMatchText();
+  const isLargeText = useIsLargeText();
+  const visibilityLabel = t(`common:visibility.${match.visibility}`);
   const navigation = useNavigation();
   const [isPickingVisibility, setIsPickingVisibility] = useState(false);
   const params = { matchId: match.id };
@@ -73,8 +77,11 @@ export function MatchOptions({
         <ListRow
           icon="eye-outline"
           title={t('options.visibility')}
-          subtitle={hasAccount && exclusion === 'private' ? t('ranking.private') : undefined}
-          value={t(`common:visibility.${match.visibility}`)}
+          subtitle={joinDetails(
+            isLargeText && visibilityLabel,
+            hasAccount && exclusion === 'private' && t('ranking.private'),
+          )}
+          value={isLargeText ? undefined : visibilityLabel}
           onPress={() => setIsPickingVisibility(true)}
         />
         {hasAccount && (

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Metric } from '@domain/comparison';
 import type { Match } from '@domain/types';
 import { StatTile, StatTileRow } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMatchText } from '../../hooks/useMatchText';
 import { readMetric } from '../../metricFormat';
 import { ChangeText } from '../ChangeText';
 import { PersonalBestMark } from '../PersonalBestMark';
-
-/** Above this text scale a label no longer fits a third of the screen. */
-const MAX_GRID_FONT_SCALE = 1.4;
 
 interface MetricTilesProps {
   rows: readonly (readonly Metric[])[];
@@ -28,8 +26,7 @@ export function MetricTiles({
   bestMetrics,
 }: MetricTilesProps): ReactElement {
   const t = useMatchText();
-  const { fontScale } = useWindowDimensions();
-  const fittedRows = fontScale > MAX_GRID_FONT_SCALE ? rows.flat().map(metric => [metric]) : rows;
+  const fittedRows = useIsLargeText() ? rows.flat().map(metric => [metric]) : rows;
 
   function renderTile(metric: Metric): ReactElement {
     const { value, valueText, unit, change } = readMetric(match, previousMatch, metric, t);

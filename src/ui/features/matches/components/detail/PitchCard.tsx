@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
 });

@@ -26,7 +26,7 @@ interface PitchSourceProps {
 export function PitchSource({ source, onAdjust }: PitchSourceProps): ReactElement {
   const t = useMatchText();
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, styles.source]}>
       <AppText variant="caption" color="secondary" style={styles.text}>
         {t(`pitch.source.${source}`)}
       </AppText>
@@ -56,7 +56,7 @@ export function RotationToggle({ isOn, onChange }: RotationToggleProps): ReactEl
     >
       <Icon
         name={isOn ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={18}
+        size={16}
         color={isOn ? 'accent' : 'secondary'}
       />
       <AppText variant="captionStrong" style={styles.text}>
@@ -68,6 +68,7 @@ export function RotationToggle({ isOn, onChange }: RotationToggleProps): ReactEl
 
 const styles = StyleSheet.create({
   group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  source: { gap: 2 },
   text: { flexShrink: 1 },
   control: {
     minHeight: MIN_TOUCH_SIZE,

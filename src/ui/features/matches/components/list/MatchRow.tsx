@@ -7,6 +7,7 @@ import { AppText, Icon, ScoreRing, TouchableCard } from '@ui/shared/components';
 import { formatMatchDate } from '@ui/shared/format';
 import { createThemedStyles, spacing } from '@ui/shared/theme';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMatchText, type MatchText } from '../../hooks/useMatchText';
 import { formatMetric, joinDetails } from '../../metricFormat';
@@ -56,6 +57,7 @@ export function MatchRow({
 }: MatchRowProps): ReactElement {
   const t = useMatchText();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // The month heading above the row names the year.
   const day = formatMatchDate(match, 'day');
   const summary = joinDetails(
@@ -78,7 +80,7 @@ export function MatchRow({
       onPress={() => onPress(match.id)}
       style={styles.row}
     >
-      <Thumbnail match={match} />
+      {!isLargeText && <Thumbnail match={match} />}
       <View style={styles.texts}>
         {match.title !== null && (
           <AppText variant="caption" color="secondary">
