@@ -54,14 +54,21 @@ main {
   top: 20px;
   flex: none;
   padding: 10px;
+}
+/* The bezel covers the corners, because clipping a frame with blended content leaves artefacts. */
+.phone::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border: 11px solid #1e293b;
   border-radius: 48px;
-  background: #1e293b;
+  box-shadow: 0 0 0 8px var(--page);
+  pointer-events: none;
 }
 .phone iframe {
   display: block;
   max-height: calc(100vh - 60px);
   border: 0;
-  clip-path: inset(0 round 38px);
 }
 .panel {
   flex: 0 1 660px;
@@ -237,6 +244,7 @@ label.row {
     flex-wrap: wrap;
   }
   .phone {
-    position: static;
+    position: relative;
+    top: 0;
   }
 }
