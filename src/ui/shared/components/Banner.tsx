@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,6 +25,7 @@ interface BannerProps {
 export function Banner({ icon, title, body, tone = 'warning', action }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, icon: iconColor } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,7 +1,9 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -31,7 +33,24 @@ interface BottomSheetProps extends SheetProps {
 }
 
 export function BottomSheet({ isVisible, ...props }: BottomSheetProps): ReactElement | null {
-  return isVisible ? <VisibleSheet {...props} /> : null;
+  // A notification or an opened file can push a screen, which a native modal would go on covering.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) return null;
+  return (
+    <>
+      <KeyboardDismissal />
+      <VisibleSheet {...props} />
+    </>
+  );
+}
+
+/**
+ * `KeyboardAvoidingView` ignores a keyboard that was open before it mounted. As an earlier sibling
+ * of the sheet, this runs before an `autoFocus` field in the sheet takes the focus.
+ */
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
 }
 
 function VisibleSheet({

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -18,6 +19,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   const note = error ?? hint;
   return (
     <View style={styles.field}>
@@ -28,7 +30,6 @@ export function Field({
       {note ? (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'danger' : 'secondary'}
         >

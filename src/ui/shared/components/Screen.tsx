@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { createThemedStyles, spacing } from '../theme';
 
 interface ScreenLayoutProps {
@@ -27,6 +28,7 @@ export function Screen({
 }: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useFocusedInputScroll();
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -42,6 +44,7 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={screenStyles.content}

@@ -88,7 +88,8 @@ const useStyles = createThemedStyles(colors => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 140, textAlignVertical: 'top' },
+  // Past `maxHeight` the input scrolls itself, which keeps the caret above the keyboard.
+  multiline: { minHeight: 140, maxHeight: 200, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineWidth: 1 },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   code: { fontFamily: fonts.figure, fontSize: 40, letterSpacing: 6, textAlign: 'center' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -10,7 +10,9 @@ import { Icon } from './Icon';
 type ToastType = 'success' | 'error';
 
 export function showToast(type: ToastType, message: string): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+  // The library moves a toast above the keyboard on iOS only.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ type, position, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -40,6 +42,7 @@ export function ToastHost(): ReactElement {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
     />
   );
