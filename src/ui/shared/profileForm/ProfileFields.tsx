@@ -29,6 +29,7 @@ export function ProfileFields({ control }: { control: Control<ProfileForm> }): R
       <TextField
         label={t('profileForm.name')}
         ref={nameRef}
+        testID="display-name"
         value={name.value}
         onChangeText={name.onChange}
         error={nameState.error && t('profileForm.nameInvalid', { ...DISPLAY_NAME_LIMITS })}
