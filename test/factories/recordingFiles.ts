@@ -3,10 +3,11 @@ import { FitBaseType, FitEncoder, type FitEncoderField } from 'fit-file-parser';
 import { getInstant } from '@domain/analysis/analyzeRecording';
 import type { Recording, TrackPoint } from '@domain/types';
 
-const FIT_MESSAGES = { fileId: 0, session: 18, record: 20, event: 21, activity: 34 };
+const FIT_MESSAGES = { fileId: 0, session: 18, record: 20, event: 21, activity: 34, hr: 132 };
 const FIT_FILE_TYPES = { activity: 4, course: 6 };
 const FIT_TIMER_EVENTS = { start: 0, stopAll: 4 };
 const FIT_SPORT_RUNNING = 1;
+const STRAP_CLOCK_START_SEC = 86_400;
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 
 interface Row {
@@ -107,6 +108,20 @@ export function createFitFile(
   writeMessage(FIT_MESSAGES.activity, elapsedSec, [
     createField(5, 'Uint32', start + elapsedSec + utcOffsetMin * 60),
   ]);
+  return encoder.close();
+}
+
+/** The heart rates of `recording` as the part that a watch appends for a chest strap. */
+export function createFitStrapFile(recording: Recording): Uint8Array {
+  const encoder = new FitEncoder();
+  const start = FitEncoder.toFitTimestamp(new Date(recording.startedAt));
+  for (const { t, bpm } of recording.hrSamples) {
+    encoder.writeMessage(FIT_MESSAGES.hr, [
+      createField(253, 'Uint32', start + t),
+      createField(9, 'Uint32', STRAP_CLOCK_START_SEC + t, 1024),
+      createField(6, 'Uint8', bpm),
+    ]);
+  }
   return encoder.close();
 }
 

@@ -5,6 +5,7 @@ import { refuseConnection } from '@test/fakes/faultyBackend';
 import { createNumberedRecording, TestPhone } from '@test/TestPhone';
 
 import { createArchiveFile, downloadMissingRecordings } from './exportArchive';
+import { MAX_ARCHIVE_BYTES } from './zip';
 
 const recordings = [1, 2].map(index => createNumberedRecording(index));
 
@@ -86,3 +87,13 @@ test('an aborted export shares nothing', async () => {
   ).rejects.toThrow('aborted');
   expect(share.shared.getState().files).toEqual([]);
 });
+
+test('an export that a restore would refuse as too large fails', async () => {
+  const phone = await TestPhone.start();
+  await phone.deliverRecordings(recordings[0]);
+  await phone.context.gateways.database.execute('UPDATE recordings SET bytes = zeroblob(?)', [
+    MAX_ARCHIVE_BYTES,
+  ]);
+
+  await expect(exportArchiveBytes(phone)).rejects.toMatchObject({ code: 'tooLarge' });
+}, 60_000);

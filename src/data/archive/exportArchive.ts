@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
+import { concatenateChunks } from '../compression';
 import type { AppContext } from '../context';
 import { DataError, hasErrorCode, isTransientError, toAppError, type AppError } from '../errors';
 import type { OutputFile } from '../gateways/files';
@@ -85,16 +86,6 @@ function createManifest(
     matches,
     omittedCount,
   };
-}
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Yields one chunk for each match, so that only one recording is in memory at a time. */

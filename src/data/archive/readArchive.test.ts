@@ -4,7 +4,7 @@ import { editManifest, exportArchiveBytes, readArchiveBytes } from '@test/archiv
 import { createNumberedRecording, TestPhone } from '@test/TestPhone';
 
 import { readArchive } from './readArchive';
-import { extractZipEntries, listZipEntries, MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from './zip';
+import { extractZipEntry, listZipEntries, MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from './zip';
 
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const ORIGINAL_SIZE_OFFSET = 24;
@@ -90,11 +90,13 @@ test('entries that together unpack past the limit are refused', async () => {
 test('a deflated entry cannot unpack past the size that it declares', () => {
   const zip = createZipDeclaring(100);
 
-  expect(extractZipEntries(zip, listZipEntries(zip))['entry-0'].buffer.byteLength).toBe(100);
+  expect(() => extractZipEntry(listZipEntries(zip)[0])).toThrow(
+    expect.objectContaining({ code: 'damaged' }),
+  );
 });
 
 test('a stored entry counts with its real size', () => {
   expect(listZipEntries(createZipDeclaring(100, 1, 0))).toEqual([
-    { path: 'entry-0', sizeBytes: 2 ** 20 },
+    expect.objectContaining({ path: 'entry-0', sizeBytes: 2 ** 20 }),
   ]);
 });

@@ -1,4 +1,4 @@
-import { strFromU8, type Unzipped } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import type { Recording } from '@domain/types';
 
@@ -18,11 +18,18 @@ import {
   type Manifest,
   type ManifestEntry,
 } from './format';
-import { checkArchiveSize, extractZipEntries, isZip, listZipEntries } from './zip';
+import {
+  checkArchiveSize,
+  checkUnpackedSize,
+  extractZipEntry,
+  isZip,
+  listZipEntries,
+  type ZipEntry,
+} from './zip';
 
 export interface Archive {
   manifest: Manifest;
-  files: Partial<Unzipped>;
+  entriesByPath: ReadonlyMap<string, ZipEntry>;
 }
 
 export interface ArchivedMatch {
@@ -55,25 +62,27 @@ function parseManifest(bytes: Uint8Array): Manifest {
 export async function readArchive(file: InputFile): Promise<Archive> {
   checkArchiveSize(file.sizeBytes ?? 0);
   const bytes = await file.readBytes();
-  checkArchiveSize(bytes.length);
   if (!isZip(bytes)) throw new ArchiveError('foreign', `${file.name} is not a ZIP file`);
   const entries = listZipEntries(bytes);
-  const manifestEntry = entries.find(entry => entry.path === MANIFEST_PATH);
+  checkUnpackedSize(entries);
+  const entriesByPath = new Map(entries.map(entry => [entry.path, entry]));
+  const manifestEntry = entriesByPath.get(MANIFEST_PATH);
   if (!manifestEntry) throw new ArchiveError('foreign', `${file.name} has no ${MANIFEST_PATH}`);
-  const manifest = parseManifest(extractZipEntries(bytes, [manifestEntry])[MANIFEST_PATH]);
-  return { manifest, files: extractZipEntries(bytes, entries) };
+  return { manifest: parseManifest(extractZipEntry(manifestEntry)), entriesByPath };
 }
 
 /** Returns null if an entry of the match is missing, altered or invalid. */
 export function readArchivedMatch(
-  { files }: Archive,
+  { entriesByPath }: Archive,
   { id, checksum }: ManifestEntry,
 ): ArchivedMatch | null {
-  const matchBytes = files[getMatchPath(id)];
-  const recordingBytes = files[getRecordingPath(id)];
-  if (!matchBytes || !recordingBytes) return null;
-  if (calculateChecksum(matchBytes, recordingBytes) !== checksum) return null;
+  const matchEntry = entriesByPath.get(getMatchPath(id));
+  const recordingEntry = entriesByPath.get(getRecordingPath(id));
+  if (!matchEntry || !recordingEntry) return null;
   try {
+    const matchBytes = extractZipEntry(matchEntry);
+    const recordingBytes = extractZipEntry(recordingEntry);
+    if (calculateChecksum(matchBytes, recordingBytes) !== checksum) return null;
     return {
       record: matchRecordSchema.parse(JSON.parse(strFromU8(matchBytes))),
       recording: decodeRecording(recordingBytes),

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { gzipSync, strToU8, zipSync } from 'fflate';
 
 import { createInputFile } from '@dev/standIns/files';
 import { exportArchiveBytes } from '@test/archives';
@@ -185,6 +185,18 @@ test('a ZIP file of activities gives its FIT, GPX and TCX files', async () => {
   const { batch } = await readFiles([createInputFile('activity.zip', zip)]);
 
   expect(batch.getState().items).toMatchObject([{ name: '1.FIT', status: 'ready' }]);
+});
+
+test('a ZIP file gives its gzipped activities, and refuses a nested ZIP file', async () => {
+  const bytes = await createFile(1).readBytes();
+  const zip = zipSync({ 'Fußball.fit.gz': gzipSync(bytes), '2.fit': zipSync({ '3.fit': bytes }) });
+
+  const { batch } = await readFiles([createInputFile('export.zip', zip)]);
+
+  expect(batch.getState().items).toMatchObject([
+    { name: 'Fußball.fit.gz', status: 'ready' },
+    { name: '2.fit', status: 'failed', error: { code: 'unsupportedType' } },
+  ]);
 });
 
 test('an archive is recognized by its content and offered for a restore', async () => {

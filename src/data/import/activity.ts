@@ -24,3 +24,6 @@ export interface Activity {
   /** The sport in the device's own words. */
   deviceSport: string | null;
 }
+
+/** A computation that yields wherever its caller may let the event loop run. */
+export type Steps<Result> = Generator<void, Result, void>;

@@ -53,17 +53,29 @@ function hasPosition(
   return sample.lat !== null && sample.lon !== null && (sample.lat !== 0 || sample.lon !== 0);
 }
 
-function hasMeasurement(sample: ActivitySample): boolean {
-  return hasPosition(sample) || sample.bpm !== null;
+function hasTime(sample: ActivitySample): sample is TimedSample {
+  return sample.timeMs !== null;
 }
 
 function selectTimedSamples(samples: readonly ActivitySample[]): TimedSample[] {
-  if (!samples.some(hasMeasurement)) {
+  const timedSamples: TimedSample[] = [];
+  let measurementCount = 0;
+  let untimedCount = 0;
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index];
+    const isMeasurement = sample.bpm !== null || hasPosition(sample);
+    if (isMeasurement) measurementCount++;
+    if (hasTime(sample)) timedSamples.push(sample);
+    else if (isMeasurement) untimedCount++;
+  }
+  if (measurementCount === 0) {
     throw new ImportError('noTrackPoints', 'File has no track points or heart-rate samples');
   }
-  const timedSamples = samples.filter((sample): sample is TimedSample => sample.timeMs !== null);
-  if (!timedSamples.some(hasMeasurement)) {
-    throw new ImportError('noTimestamps', 'Track points have no timestamps');
+  if (untimedCount > measurementCount / 2) {
+    throw new ImportError(
+      'noTimestamps',
+      `${untimedCount} of ${measurementCount} track points have no timestamps`,
+    );
   }
   return timedSamples;
 }

@@ -2,20 +2,22 @@ import { strFromU8 } from 'fflate';
 import { parseRecordingJson } from '@domain/recording/parseRecording';
 import { RecordingError } from '@domain/recording/RecordingError';
 import type { Recording } from '@domain/types';
+import { decompressBytes, OutputLimitError } from '../compression';
 import { yieldToEventLoop } from '../workers/yieldToEventLoop';
-import type { Activity } from './activity';
+import type { Activity, Steps } from './activity';
 import { convertActivity, type RecordingDefaults } from './convertActivity';
 import { ImportError } from './ImportError';
-import { readFit } from './readFit';
+import { isFit, readFit } from './readFit';
 import { readGpx } from './readGpx';
 import { readTcx } from './readTcx';
-import type { Steps } from './xmlBatches';
 
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 
 /** A UTF-8 byte-order mark read as Latin-1, and the white space that some exporters put first. */
 const PREAMBLE_PATTERN = /^(?:\xEF\xBB\xBF)?\s*/;
 const XML_ROOT_PATTERN = /<(?:[\w.-]+:)?(gpx|TrainingCenterDatabase)[\s/>]/;
+/** Excludes Strava's numeric codes, and other text that Latin-1 decoding would garble. */
+const SPORT_NAME_PATTERN = /^[a-z][\w -]*$/i;
 
 export type ImportFormat = 'fit' | 'gpx' | 'tcx' | 'json';
 
@@ -35,7 +37,7 @@ export function checkImportSize(sizeBytes: number): void {
 }
 
 /**
- * Converts a FIT, GPX or TCX file, or a JSON recording. The content determines the format, because
+ * Converts a FIT, GPX or TCX file, or a JSON recording, gzipped or not. The content determines the format, because
  * a file from "Open with" may have no name. Touches and renders run between the steps.
  * Rejects with `ImportError`.
  */
@@ -65,7 +67,7 @@ export function parseImportFileSync(bytes: Uint8Array, defaults: RecordingDefaul
 function* runImportSteps(bytes: Uint8Array, defaults: RecordingDefaults): Steps<ImportedFile> {
   checkImportSize(bytes.length);
   try {
-    return yield* convertFile(bytes, defaults);
+    return yield* convertFile(isGzip(bytes) ? decompressFile(bytes) : bytes, defaults);
   } catch (error) {
     throw error instanceof RecordingError
       ? new ImportError(error.code === 'invalid' ? 'corrupt' : error.code, error.message)
@@ -73,14 +75,31 @@ function* runImportSteps(bytes: Uint8Array, defaults: RecordingDefaults): Steps<
   }
 }
 
+function isGzip(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+/** Strava's bulk export gzips each activity. */
+function decompressFile(bytes: Uint8Array): Uint8Array {
+  try {
+    return decompressBytes(bytes, 'gzip', MAX_IMPORT_BYTES);
+  } catch (cause) {
+    throw cause instanceof OutputLimitError
+      ? new ImportError('tooLarge', 'Decompressed size exceeds the limit of 50 MB')
+      : new ImportError('corrupt', 'gzip file is truncated or corrupt', { cause });
+  }
+}
+
 function* convertFile(bytes: Uint8Array, defaults: RecordingDefaults): Steps<ImportedFile> {
-  function toImportedFile(format: ImportFormat, activity: Activity): ImportedFile {
+  function* toImportedFile(format: ImportFormat, activity: Activity): Steps<ImportedFile> {
+    yield;
     const recording = convertActivity(activity, defaults);
-    return { format, recording, deviceSport: activity.deviceSport };
+    const deviceSport = SPORT_NAME_PATTERN.exec(activity.deviceSport ?? '')?.[0] ?? null;
+    return { format, recording, deviceSport };
   }
 
-  if (strFromU8(bytes.subarray(8, 12), true) === '.FIT') {
-    return toImportedFile('fit', readFit(bytes));
+  if (isFit(bytes)) {
+    return yield* toImportedFile('fit', yield* readFit(bytes));
   }
   // Every value that is read is ASCII, so Latin-1 decoding serves any ASCII-compatible encoding.
   const text = strFromU8(bytes, true).replace(PREAMBLE_PATTERN, '');
@@ -98,6 +117,6 @@ function* convertFile(bytes: Uint8Array, defaults: RecordingDefaults): Steps<Imp
     );
   }
   return rootName === 'gpx'
-    ? toImportedFile('gpx', yield* readGpx(text))
-    : toImportedFile('tcx', yield* readTcx(text));
+    ? yield* toImportedFile('gpx', yield* readGpx(text))
+    : yield* toImportedFile('tcx', yield* readTcx(text));
 }

@@ -1,4 +1,4 @@
-import type { Activity, ActivitySample } from './activity';
+import type { Activity, ActivitySample, Steps } from './activity';
 import {
   getChild,
   getDescendants,
@@ -8,7 +8,7 @@ import {
   readUtcOffsetMin,
   type XmlNode,
 } from './xml';
-import { parseXmlInBatches, type Steps } from './xmlBatches';
+import { parseXmlInBatches } from './xmlBatches';
 
 export function* readGpx(text: string): Steps<Activity> {
   const { document, firstElement, values } = yield* parseXmlInBatches(text, 'trkpt', readPoint);

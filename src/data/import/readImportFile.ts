@@ -1,7 +1,14 @@
 import { getActiveIntervals, getTotalDurationSec } from '@domain/analysis/activeTime';
 
 import { MANIFEST_PATH } from '../archive/format';
-import { checkArchiveSize, extractZipEntries, isZip, listZipEntries } from '../archive/zip';
+import {
+  checkArchiveSize,
+  checkUnpackedSize,
+  extractZipEntry,
+  isZip,
+  listZipEntries,
+  type ZipEntry,
+} from '../archive/zip';
 import type { AppContext } from '../context';
 import type { InputFile } from '../gateways/files';
 import { listSessionCopies } from '../matches/duplicates';
@@ -13,25 +20,31 @@ import type { ImportItemState } from './importItem';
 import { checkImportSize, parseImportFile } from './parseImportFile';
 
 /** Omits the hidden `._NAME` entries that macOS adds. */
-const ACTIVITY_PATH_PATTERN = /(?:^|\/)[^./][^/]*\.(?:fit|gpx|tcx)$/i;
+const ACTIVITY_PATH_PATTERN = /(?:^|\/)[^./][^/]*\.(?:fit|gpx|tcx)(?:\.gz)?$/i;
 
 /** A ZIP file of activities, as Garmin Connect exports it, gives the files that it contains. */
 export type ReadResult = ImportItemState | { status: 'unpacked'; files: InputFile[] };
 
+/** A ZIP file inside another is refused, because each level would multiply the limits. */
+function extractActivity(entry: ZipEntry): Uint8Array {
+  const bytes = extractZipEntry(entry);
+  if (isZip(bytes)) throw new ImportError('unsupportedType', `${entry.path} is a nested ZIP file`);
+  return bytes;
+}
+
 function readZip(file: InputFile, bytes: Uint8Array): ReadResult {
-  checkArchiveSize(bytes.length);
   const entries = listZipEntries(bytes);
   if (entries.some(entry => entry.path === MANIFEST_PATH)) return { status: 'archive', file };
-  const files = entries
-    .filter(entry => ACTIVITY_PATH_PATTERN.test(entry.path))
-    .map(entry => ({
-      name: entry.path.slice(entry.path.lastIndexOf('/') + 1),
-      sizeBytes: entry.sizeBytes,
-      readBytes: async () => extractZipEntries(bytes, [entry])[entry.path],
-    }));
-  if (files.length === 0) {
+  const activityEntries = entries.filter(entry => ACTIVITY_PATH_PATTERN.test(entry.path));
+  if (activityEntries.length === 0) {
     throw new ImportError('unsupportedType', `${file.name} contains no FIT, GPX or TCX file`);
   }
+  checkUnpackedSize(activityEntries);
+  const files = activityEntries.map(entry => ({
+    name: entry.path.slice(entry.path.lastIndexOf('/') + 1),
+    sizeBytes: entry.sizeBytes,
+    readBytes: async () => extractActivity(entry),
+  }));
   return { status: 'unpacked', files };
 }
 

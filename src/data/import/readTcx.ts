@@ -1,5 +1,5 @@
 import { sumBy } from '@domain/math';
-import type { Activity, ActivitySample } from './activity';
+import type { Activity, ActivitySample, Steps } from './activity';
 import { ImportError } from './ImportError';
 import {
   getChild,
@@ -10,7 +10,7 @@ import {
   readUtcOffsetMin,
   type XmlNode,
 } from './xml';
-import { parseXmlInBatches, type Steps } from './xmlBatches';
+import { parseXmlInBatches } from './xmlBatches';
 
 /** The times of a lap are not read, because writers contradict their own samples there. */
 export function* readTcx(text: string): Steps<Activity> {
@@ -35,11 +35,12 @@ export function* readTcx(text: string): Steps<Activity> {
 
 function readPoint(point: XmlNode): ActivitySample {
   const position = getChild(point, 'Position');
+  const extensions = getChild(point, 'Extensions');
   return {
     timeMs: readTimeMs(point, 'Time'),
     lat: readNumber(position, 'LatitudeDegrees'),
     lon: readNumber(position, 'LongitudeDegrees'),
-    speedMs: readNumber(getChild(getChild(point, 'Extensions'), 'TPX'), 'Speed'),
+    speedMs: readNumber(getChild(extensions, 'TPX') ?? extensions, 'Speed'),
     courseDeg: null,
     hAccM: null,
     bpm: readNumber(getChild(point, 'HeartRateBpm'), 'Value'),

@@ -1,10 +1,16 @@
+import type { Steps } from './activity';
 import { getDescendants, parseXml, type XmlNode } from './xml';
 
 /** Parsing this many track points takes tens of milliseconds on Hermes. */
 const BATCH_SIZE = 200;
 
-/** A computation that yields wherever its caller may let the event loop run. */
-export type Steps<Result> = Generator<void, Result, void>;
+/** The start and end of each construct whose content is not markup. `]` ends a DTD. */
+const LITERAL_TERMINATORS: Partial<Record<string, string>> = {
+  '<!--': '-->',
+  '<![CDATA[': ']]>',
+  '<?': '?>',
+  '<!ENTITY': ']',
+};
 
 export interface BatchedXml<Value> {
   /** The document without the batched elements. */
@@ -39,7 +45,10 @@ export function* parseXmlInBatches<Value>(
 
 /** Cuts out each complete element. An unmatched tag stays in `remainder`, where parsing fails. */
 function extractElements(text: string, name: string): { elements: string[]; remainder: string } {
-  const pattern = new RegExp(`<!--|<!\\[CDATA\\[|</?(?:[\\w.-]+:)?${name}(?:[\\s/][^<>]*)?>`, 'g');
+  const pattern = new RegExp(
+    `<!--|<!\\[CDATA\\[|<\\?|<!ENTITY|</?(?:[\\w.-]+:)?${name}(?:[\\s/][^<>]*)?>`,
+    'g',
+  );
   const elements: string[] = [];
   const remainderParts: string[] = [];
   let remainderStart = 0;
@@ -47,8 +56,9 @@ function extractElements(text: string, name: string): { elements: string[]; rema
 
   for (let match = pattern.exec(text); match !== null; match = pattern.exec(text)) {
     const token = match[0];
-    if (token.startsWith('<!')) {
-      const end = text.indexOf(token === '<!--' ? '-->' : ']]>', pattern.lastIndex);
+    const terminator = LITERAL_TERMINATORS[token];
+    if (terminator !== undefined) {
+      const end = text.indexOf(terminator, pattern.lastIndex);
       pattern.lastIndex = end === -1 ? text.length : end;
       continue;
     }

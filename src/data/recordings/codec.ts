@@ -9,7 +9,7 @@
  * the previous value. A nullable column starts with one presence flag per row and omits its nulls.
  * The encoding is lossless for values at the format's precision, which `parseRecording` ensures.
  */
-import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
+import { gzipSync, strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import {
@@ -20,6 +20,7 @@ import {
 } from '@domain/recording/schema';
 import type { Recording } from '@domain/types';
 
+import { decompressBytes } from '../compression';
 import { DataError } from '../errors';
 import { ColumnReader, ColumnWriter, MAX_BYTES_PER_VALUE } from './columns';
 
@@ -62,20 +63,11 @@ export function encodeRecording(recording: Recording): Uint8Array {
 /** Throws `DataError` with the code `recording_corrupt` or `recording_too_new`. */
 export function decodeRecording(bytes: Uint8Array): Recording {
   try {
-    return readRecording(new ColumnReader(inflateBytes(bytes)));
+    return readRecording(new ColumnReader(decompressBytes(bytes, 'gzip', MAX_INFLATED_BYTES)));
   } catch (cause) {
     if (cause instanceof DataError) throw cause;
     throw new DataError('recording_corrupt', `Cannot decode ${bytes.length} bytes`, { cause });
   }
-}
-
-function inflateBytes(bytes: Uint8Array): Uint8Array {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const inflatedSize = view.getUint32(bytes.length - 4, true);
-  if (inflatedSize > MAX_INFLATED_BYTES) {
-    throw new RangeError(`Inflated size ${inflatedSize} exceeds ${MAX_INFLATED_BYTES} bytes`);
-  }
-  return gunzipSync(bytes, { out: new Uint8Array(inflatedSize) });
 }
 
 function readRecording(reader: ColumnReader): Recording {

@@ -7,7 +7,7 @@ const importErrors = {
   unsupportedType: 'This isn’t a FIT, GPX or TCX activity.',
   corrupt: 'This file is cut short or damaged. Export it again.',
   noTrackPoints: 'This file has no track points or heart rate to measure.',
-  noTimestamps: 'This route has no times, so there is nothing to measure.',
+  noTimestamps: 'This route has no times for most or all of its points, so it can’t be measured.',
   tooLong: 'This recording is longer than 12 hours.',
   newerFormat: 'This file comes from a newer version. Update Mezzala to open it.',
 } as const satisfies Record<ImportErrorCode, string>;
