@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { selectIsOnline } from '../device/deviceSlice';
 import { isTransientError, type AppError } from '../errors';
@@ -52,6 +52,17 @@ export function useSnapshot<Name extends TeamQueryName>(
   return snapshot as ReturnType<typeof useSnapshot<Name>>;
 }
 
+/**
+ * True from a 404 until the next success. The cache keeps the last data of a failed query, so a
+ * later network error would otherwise show a removed member the team again.
+ */
+function useIsNotFound(error: AppError | undefined): boolean {
+  const [wasNotFound, setWasNotFound] = useState(false);
+  const isNotFound = error !== undefined && (wasNotFound || error.code === 'not_found');
+  if (isNotFound !== wasNotFound) setWasNotFound(isNotFound);
+  return isNotFound;
+}
+
 export function useResource<Data>(
   { currentData, isFetching, refetch, ...result }: QueryResult<Data>,
   snapshot: { body: Data; fetchedAtMs: number } | undefined,
@@ -59,6 +70,7 @@ export function useResource<Data>(
   const isSignedIn = useAppSelector(selectAccountId) !== null;
   const isOnline = useAppSelector(selectIsOnline);
   const error = result.error as AppError | undefined;
+  const isNotFound = useIsNotFound(error);
   const shouldRetry = isOnline && !isFetching && error !== undefined && isTransientError(error);
 
   useEffect(() => {
@@ -68,7 +80,7 @@ export function useResource<Data>(
   }, [shouldRetry, refetch]);
 
   if (!isSignedIn) return { status: 'signedOut' };
-  if (error?.code === 'not_found') return { status: 'notFound' };
+  if (isNotFound) return { status: 'notFound' };
   const data = currentData ?? snapshot?.body;
   if (data === undefined) {
     return error && !isFetching ? { status: 'failed', error, refetch } : { status: 'loading' };

@@ -206,6 +206,19 @@ describe('offline', () => {
     await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
   });
 
+  test('a removed member does not get the cached team back when the server fails', async () => {
+    const { ana, ben, url, gateways, network } = await openAs('ben', 'Members');
+    await screen.findByText('Ben (you)');
+    await ana.send('DELETE', `${url}/members/${ben.account.id}`);
+    await screen.findByText('You’re no longer in this team');
+
+    network.setFault('GET /teams*', respondWithError(503, 'service_unavailable'));
+    act(() => gateways.device.setForeground(true));
+
+    await screen.findAllByText(/^Offline/, { includeHiddenElements: true });
+    expect(screen.getByText('You’re no longer in this team')).toBeOnTheScreen();
+  });
+
   test('a revoked session replaces the team with the sign-in prompt', async () => {
     const { api, session } = await openAs('ben', 'Members');
     await screen.findByText('Ben (you)');
