@@ -11,6 +11,13 @@ from tests.support.sockets import open_socket
 
 VIEWER_NAMES = ["owner", "teammate", "admin", "former_member", "stranger"]
 READ_OPERATIONS = [operation for operation in OPERATIONS.values() if operation.method == "GET"]
+WRITE_OPERATIONS = [
+    operation
+    for operation in OPERATIONS.values()
+    if operation.method != "GET" and operation.is_authenticated
+]
+# These remove what other operations need, so they are sent last and in this order.
+DESTRUCTIVE_OPERATION_IDS = ["cancelSession", "leaveTeam", "deleteAccount", "signOut"]
 
 SHARED_DISTANCE_M = 7654.321
 OWNER_ONLY_TITLE = "Owner-only title"
@@ -63,6 +70,26 @@ async def test_viewer_by_visibility_matrix(harness, live_host, visibility, expec
     assert list_viewers(scenario.owner.id) == {"owner", "teammate", "admin"}
     assert list_viewers(scenario.team["id"]) == {"owner", "teammate", "admin"}
     assert list_viewers(f'"{scenario.team["joinCode"]}"') == {"admin"}
+
+
+@pytest.mark.parametrize("visibility", ["private", "team"])
+async def test_no_response_to_a_write_has_another_players_data(harness, visibility):
+    scenario = await create_scenario(harness)
+    await upload_marked_match(scenario, visibility)
+    operations = [item for item in WRITE_OPERATIONS if item.id not in DESTRUCTIVE_OPERATION_IDS]
+    operations += [OPERATIONS[operation_id] for operation_id in DESTRUCTIVE_OPERATION_IDS]
+
+    # The admin is last, because that role can remove the owner.
+    responses = [
+        await scenario.send_operation(getattr(scenario, name), operation)
+        for name in ("stranger", "former_member", "teammate", "admin")
+        for operation in operations
+    ]
+
+    received = "\n".join(response.content.decode("latin-1") for response in responses)
+    markers = [*OWNER_ONLY_MARKERS, scenario.owner.email, str(SHARED_DISTANCE_M)]
+    assert scenario.owner.id in received
+    assert [marker for marker in markers if marker in received] == []
 
 
 async def test_private_match_changes_nothing_that_a_teammate_receives(harness, live_host):
