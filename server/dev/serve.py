@@ -52,7 +52,12 @@ def main() -> None:
         sys.exit("PostgreSQL refused the role: set DATABASE_URL to a role that has CREATEDB.")
     configure_logging(settings.log_level)
     uvicorn.run(
-        create_development_app(settings), port=arguments.port, log_config=None, access_log=False
+        create_development_app(settings),
+        port=arguments.port,
+        log_config=None,
+        access_log=False,
+        # At the default of 5 s, a busy test client can reuse a connection as the server closes it.
+        timeout_keep_alive=120,
     )
 
 
