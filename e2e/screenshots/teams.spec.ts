@@ -146,7 +146,7 @@ test('a player’s scoreboards and rankings', async ({ device, page }) => {
   await getButton(page, 'Back').click();
 
   await page.getByRole('tab', { name: 'Rankings' }).click();
-  await expect(page.getByText('Your position')).toBeVisible();
+  await expect(page.getByRole('group', { name: /, You, / })).toBeVisible();
   await device.captureScreen('rankings-players');
   await getButton(page, 'Rank by: Energy').click();
   await device.captureScreen('rankings-order');

@@ -9,8 +9,11 @@ import { createThemedStyles, radii, spacing, useTheme } from '@ui/shared/theme';
 
 import { RankingRow, type RankingEntry } from './RankingRow';
 
-/** Own entries further down than this are repeated above the list. */
-const LEADING_ROW_COUNT = 5;
+/**
+ * Own entries further down than this are repeated above the list. A phone shows fewer rows than
+ * this, so an entry and its copy are never on screen together.
+ */
+const LEADING_ROW_COUNT = 10;
 
 interface RankingListProps {
   subject: 'players' | 'teams';

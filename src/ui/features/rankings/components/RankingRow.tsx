@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { formatRank, RankBadge } from '@ui/features/teams';
 import { AppText, Avatar, ProgressBar } from '@ui/shared/components';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
 
 /** On a narrower screen the detail has a line of its own in every row. */
@@ -28,8 +29,36 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
   const { t } = useTranslation('rankings');
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { rank, name, label = name, detail, unit } = entry;
   const value = entry.value.toFixed(1);
+  const figure = (
+    <View style={styles.value}>
+      <AppText variant="figureSmall">{value}</AppText>
+      {unit ? (
+        <AppText
+          variant="caption"
+          color="secondary"
+          maxFontSizeMultiplier={1.3}
+          style={styles.unit}
+        >
+          {unit}
+        </AppText>
+      ) : null}
+    </View>
+  );
+  const title = (
+    <AppText variant="heading" style={styles.name}>
+      {label}
+    </AppText>
+  );
+  const subtitle = (
+    <AppText variant="caption" color="secondary">
+      {detail}
+    </AppText>
+  );
+  const bar = <ProgressBar fraction={entry.value / entry.maxValue} />;
+
   return (
     <View
       accessible
@@ -43,31 +72,28 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
       style={[styles.row, entry.isOwn && styles.own]}
     >
       <RankBadge rank={rank} />
-      <Avatar name={name} />
-      <View style={styles.middle}>
-        <View style={width >= MIN_INLINE_DETAIL_WIDTH && styles.titles}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
-            {label}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            {detail}
-          </AppText>
+      {isLargeText ? (
+        <View style={styles.middle}>
+          {title}
+          <View style={styles.titles}>
+            {subtitle}
+            {figure}
+          </View>
+          {bar}
         </View>
-        <ProgressBar fraction={entry.value / entry.maxValue} />
-      </View>
-      <View style={styles.value}>
-        <AppText variant="figureSmall">{value}</AppText>
-        {unit ? (
-          <AppText
-            variant="caption"
-            color="secondary"
-            maxFontSizeMultiplier={1.3}
-            style={styles.unit}
-          >
-            {unit}
-          </AppText>
-        ) : null}
-      </View>
+      ) : (
+        <>
+          <Avatar name={name} />
+          <View style={styles.middle}>
+            <View style={width >= MIN_INLINE_DETAIL_WIDTH && styles.titles}>
+              {title}
+              {subtitle}
+            </View>
+            {bar}
+          </View>
+          {figure}
+        </>
+      )}
     </View>
   );
 }

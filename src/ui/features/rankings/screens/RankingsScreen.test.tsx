@@ -68,14 +68,25 @@ test('teams are ranked by the mean of their players’ averages', async () => {
   expect(await screen.findByLabelText('1st, Harbour Rovers, 70.0, 2 players')).toBeOnTheScreen();
 });
 
-test('a viewer on the second page sees their position at once, and the page at the end', async () => {
-  await openRankings([10, 10, 10], undefined, async ({ api, team, clock }) => {
-    for (let index = 0; index < 25; index++) {
+/** Ana ranks last, behind Ben and `playerCount` other players. */
+function openRankingsBehind(playerCount) {
+  return openRankings([10, 10, 10], undefined, async ({ api, team, clock }) => {
+    for (let index = 0; index < playerCount; index++) {
       const player = await createPlayer(api, `Player ${index}`);
       await joinTeam(player, team);
       await shareDailyMatches(player, clock.now(), [50, 50, 50]);
     }
   });
+}
+
+test('a viewer in the first ten rows is listed once', async () => {
+  await openRankingsBehind(8);
+
+  expect(await screen.findAllByLabelText(/^10th, You/)).toHaveLength(1);
+});
+
+test('a viewer on the second page sees their position at once, and the page at the end', async () => {
+  await openRankingsBehind(25);
   expect(await screen.findByLabelText('27th, You, 10.0, 3 matches')).toBeOnTheScreen();
   const getList = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
   expect(getList().props.data).toHaveLength(25);

@@ -27,8 +27,8 @@ export const rankings = {
     private: 'Only shared matches count, and your new ones start as private.',
     settings: 'Settings',
   },
-  teamUnranked: 'Your team isn’t ranked yet',
-  teamUnrankedHint: 'It needs two players with 3 shared matches each.',
+  teamUnranked: 'You’re not in a ranked team yet',
+  teamUnrankedHint: 'A team needs two players with 3 shared matches each.',
   players: {
     emptyTitle: 'Nobody is ranked yet',
     emptyBody: 'You and your teammates appear here after 3 shared matches.',
