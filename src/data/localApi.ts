@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
 import type { AppContext } from './context';
@@ -8,7 +9,7 @@ export const localApi = createApi({
   reducerPath: 'localApi',
   baseQuery: fakeBaseQuery<AppError>(),
   // A recording is immutable and large, so it is not read again when a match changes.
-  tagTypes: ['Matches', 'Recordings'],
+  tagTypes: ['Matches', 'MatchList', 'Recordings'],
   endpoints: () => ({}),
 });
 
@@ -40,6 +41,13 @@ export function createCommandFn<Argument>(
   });
 }
 
-export function invalidateMatches({ dispatch }: AppContext): void {
-  dispatch(localApi.util.invalidateTags(['Matches']));
+export const matchRowsChanged = createAction<string[]>('localApi/matchRowsChanged');
+
+/**
+ * Reloads the queries over matches. Pass `matchIds` if no other match changed: the list then reads
+ * those rows instead of every loaded page.
+ */
+export function invalidateMatches({ dispatch }: AppContext, matchIds?: string[]): void {
+  dispatch(localApi.util.invalidateTags(matchIds ? ['Matches'] : ['Matches', 'MatchList']));
+  if (matchIds) dispatch(matchRowsChanged(matchIds));
 }

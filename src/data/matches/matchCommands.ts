@@ -34,7 +34,7 @@ export async function updateMatch(
   await context.gateways.database.runTransaction(async transaction =>
     editMatch(transaction, await getStoredMatch(transaction, id), changes),
   );
-  notifyMatchesChanged(context);
+  notifyMatchesChanged(context, [id]);
 }
 
 /** Replaces the figures. An input that `options` omits keeps its stored value. */
@@ -60,7 +60,7 @@ async function recalculateMatch(
 
 export async function trimMatch(context: AppContext, { id, trim }: TrimUpdate): Promise<void> {
   await recalculateMatch(context, id, { trim });
-  notifyMatchesChanged(context);
+  notifyMatchesChanged(context, [id]);
 }
 
 export async function deleteMatch(context: AppContext, matchId: string): Promise<void> {

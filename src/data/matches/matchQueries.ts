@@ -43,23 +43,40 @@ export type RecentScore = Pick<Match, 'id' | 'startedAt' | 'utcOffsetMin'> & {
   energyScore: number;
 };
 
+type ListItemRow = MatchRow & { thumbnail: string | null };
+
+const SELECT_LIST_ITEMS = `SELECT ${MATCH_COLUMNS}, thumbnail
+  FROM visible_matches LEFT JOIN thumbnails ON match_id = id`;
+
+function toListItem(row: ListItemRow): MatchListItem {
+  return { ...toMatch(row), thumbnail: row.thumbnail === null ? null : JSON.parse(row.thumbnail) };
+}
+
+/** Omits a deleted match, and one of another account. */
+export async function findListItems(
+  { gateways }: AppContext,
+  matchIds: string[],
+): Promise<MatchListItem[]> {
+  const rows = await gateways.database.execute<ListItemRow>(
+    `${SELECT_LIST_ITEMS} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(matchIds)],
+  );
+  return rows.map(toListItem);
+}
+
 /** Newest first. */
 export async function listMatches(
   { gateways }: AppContext,
   cursor: MatchCursor,
 ): Promise<MatchPage> {
-  const rows = await gateways.database.execute<MatchRow & { thumbnail: string | null }>(
-    `SELECT ${MATCH_COLUMNS}, thumbnail
-     FROM visible_matches LEFT JOIN thumbnails ON match_id = id
+  const rows = await gateways.database.execute<ListItemRow>(
+    `${SELECT_LIST_ITEMS}
      WHERE (started_at_ms, id) < (?, ?)
      ORDER BY started_at_ms DESC, id DESC
      LIMIT ${MATCH_PAGE_SIZE + 1}`,
     [cursor.startedAtMs, cursor.id],
   );
-  const matches = rows.slice(0, MATCH_PAGE_SIZE).map(row => ({
-    ...toMatch(row),
-    thumbnail: row.thumbnail === null ? null : JSON.parse(row.thumbnail),
-  }));
+  const matches = rows.slice(0, MATCH_PAGE_SIZE).map(toListItem);
   const lastMatch = matches[matches.length - 1];
   return {
     matches,

@@ -1,7 +1,11 @@
+import { addListener } from '@reduxjs/toolkit';
+
 import type { Gender, Recording } from '@domain/types';
 
-import { createCommandFn, createQueryFn, localApi } from '../localApi';
+import type { AppContext } from '../context';
+import { createCommandFn, createQueryFn, localApi, matchRowsChanged } from '../localApi';
 import { loadRecording } from '../recordings/loadRecording';
+import type { AppDispatch } from '../store';
 import { getLifetimeStats, type LifetimeStats } from './lifetimeStats';
 import {
   countOtherGenderMatches,
@@ -15,6 +19,7 @@ import {
   type TrimUpdate,
 } from './matchCommands';
 import {
+  findListItems,
   FIRST_PAGE_CURSOR,
   getMatchDetail,
   listMatches,
@@ -24,10 +29,11 @@ import {
   type MatchPage,
   type RecentScore,
 } from './matchQueries';
+import { replaceListItems } from './replaceListItems';
 
 const RECORDING_CACHE_SEC = 10;
 
-/** The commands invalidate the `Matches` tag themselves, as the inbox and sync do. */
+/** The commands invalidate the tags themselves, as the inbox and sync do. */
 export const matchesApi = localApi.injectEndpoints({
   endpoints: build => ({
     listMatches: build.infiniteQuery<MatchPage, void, MatchCursor>({
@@ -36,7 +42,28 @@ export const matchesApi = localApi.injectEndpoints({
         getNextPageParam: page => page.nextCursor,
       },
       queryFn: ({ pageParam }, api) => createQueryFn(listMatches)(pageParam, api),
-      providesTags: ['Matches'],
+      providesTags: ['MatchList'],
+      async onCacheEntryAdded(_argument, api) {
+        const context = api.extra as AppContext;
+
+        async function refreshRows(matchIds: string[]): Promise<void> {
+          const items = await findListItems(context, matchIds).catch(() => null);
+          // A pending read would overwrite the new rows. A full reload also reports a failed read.
+          const { data, isSuccess } = api.getCacheEntry();
+          const pages = items && isSuccess && replaceListItems(data.pages, matchIds, items);
+          if (pages) api.updateCachedData(({ pageParams }) => ({ pages, pageParams }));
+          else api.dispatch(localApi.util.invalidateTags(['MatchList']));
+        }
+
+        const removeListener = (api.dispatch as AppDispatch)(
+          addListener({
+            actionCreator: matchRowsChanged,
+            effect: ({ payload }) => refreshRows(payload),
+          }),
+        );
+        await api.cacheEntryRemoved;
+        removeListener();
+      },
     }),
     getMatch: build.query<MatchDetail | null, string>({
       queryFn: createQueryFn(getMatchDetail),

@@ -9,6 +9,7 @@ import { encodeRecording } from '../recordings/codec';
 import { insertRecording } from '../recordings/recordingTable';
 import { drawFirstThumbnail } from '../recordings/thumbnails';
 import { findLastAccount } from '../session/accountTable';
+import { yieldToEventLoop } from '../workers/yieldToEventLoop';
 import { listSessionCopies, replaceMatch, type SessionCopy } from './duplicates';
 import { toStoredFigures, type EditableFields } from './matchRecord';
 import { findStoredMatch, insertMatch } from './matchTable';
@@ -124,20 +125,35 @@ async function storeInTransaction(
   return { status: importedIds.length > 0 ? 'replaced' : 'stored', matchId: id };
 }
 
+function isNewMatch({ status }: StoreResult): boolean {
+  return status === 'stored' || status === 'replaced';
+}
+
 /**
- * Stores a recording as a match, in one transaction. It serves the inbox, file import and archive
- * restore. One session gives one match, and a second delivery never restores a deleted one.
+ * Stores a recording as a match, in one transaction. One session gives one match, and a second
+ * delivery never restores a deleted one. The caller must call `notifyMatchesChanged`: once for a
+ * whole batch, because each call renders the match list again.
  */
-export async function storeRecording(
+export async function commitRecording(
   context: AppContext,
   input: RecordingInput,
 ): Promise<StoreResult> {
   const result = await context.gateways.database.runTransaction(transaction =>
     storeInTransaction(context, transaction, input),
   );
-  if (result.status === 'stored' || result.status === 'replaced') {
+  if (isNewMatch(result)) {
+    await yieldToEventLoop();
     await drawFirstThumbnail(context, result.matchId, input.recording);
-    notifyMatchesChanged(context);
   }
+  return result;
+}
+
+/** `commitRecording` for a single recording, which the screens and the backup receive at once. */
+export async function storeRecording(
+  context: AppContext,
+  input: RecordingInput,
+): Promise<StoreResult> {
+  const result = await commitRecording(context, input);
+  if (isNewMatch(result)) notifyMatchesChanged(context);
   return result;
 }

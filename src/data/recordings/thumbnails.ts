@@ -57,7 +57,7 @@ export async function refreshStaleThumbnails(context: AppContext, run: WorkerRun
     await yieldToEventLoop();
     if (run.signal.aborted) return;
     await refreshThumbnail(context, id, sql => readRecording(sql, id)).then(
-      () => invalidateMatches(context),
+      () => invalidateMatches(context, [id]),
       error => errors.push(error),
     );
     if (run.isSuperseded()) break;

@@ -36,7 +36,7 @@ export async function downloadRecording(
   if (hasMerged) {
     notifyMatchesChanged(context);
   } else {
-    invalidateMatches(context);
+    invalidateMatches(context, [matchId]);
     void context.workers.thumbnails.requestRun();
   }
   return bytes;

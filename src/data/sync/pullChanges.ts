@@ -29,7 +29,8 @@ export async function pullChanges(context: AppContext, client: BackupClient): Pr
     const isDiscontinuous = isFeedDiscontinuous(since, page.revision);
     if (isDiscontinuous) await reconcileBackup(context, client);
     else await applyPage(context, client.accountId, page);
-    invalidateMatches(context);
+    const changedIds = [...page.matches, ...page.deletions].map(({ id }) => id);
+    invalidateMatches(context, isDiscontinuous ? undefined : changedIds);
     void context.workers.thumbnails.requestRun();
     if (isDiscontinuous || !page.hasMore) return;
     since = page.revision;

@@ -66,14 +66,14 @@ export async function pushChanges(
   client: BackupClient,
   run: WorkerRun,
 ): Promise<void> {
-  let sentCount = 0;
+  const sentIds: string[] = [];
   async function sendMatch(matchId: string): Promise<void> {
     await pushMatch(context, client, matchId);
-    sentCount += 1;
+    sentIds.push(matchId);
   }
   async function sendDeletion(matchId: string): Promise<void> {
     await pushDeletion(context, client, matchId);
-    sentCount += 1;
+    sentIds.push(matchId);
   }
 
   const { accountId } = client;
@@ -92,8 +92,8 @@ export async function pushChanges(
     invalidateMatches(context);
     throw error;
   } finally {
-    if (sentCount > 0) {
-      invalidateMatches(context);
+    if (sentIds.length > 0) {
+      invalidateMatches(context, sentIds);
       context.dispatch(backupChanged());
     }
   }

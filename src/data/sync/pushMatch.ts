@@ -84,7 +84,7 @@ export async function pushMatch(
   for (;;) {
     const request = await database.runTransaction(sql => beginNextRequest(sql, client, matchId));
     if (request === null) return;
-    invalidateMatches(context);
+    invalidateMatches(context, [matchId]);
     try {
       const remote = await request.send();
       await database.runTransaction(async transaction => {
