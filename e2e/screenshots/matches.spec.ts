@@ -141,6 +141,40 @@ test('an empty list and unreadable files', async ({ device, page }) => {
   await device.captureScreen('inbox-problems');
 });
 
+for (const [name, outcome] of [
+  ['loading', 'pending'],
+  ['storage-error', 'failure'],
+] as const) {
+  test(`the list and the report in the ${name} state`, async ({ device, page }) => {
+    const state =
+      outcome === 'pending'
+        ? page.getByRole('progressbar', { name: 'Loading' })
+        : page.getByRole('button', { name: 'Retry' });
+    await device.onboard();
+    await device.deliverRecordings(generateRecording({ durationSec: 600 }));
+    await expect(page.getByRole('button', { name: /Energy score/ })).toBeVisible();
+    await device.interruptMatchReads(outcome);
+
+    await openNewestMatch(page);
+    await expect(state).toBeVisible();
+    await device.captureScreen(`match-detail-${name}`);
+
+    await device.onboard();
+    await expect(state).toBeVisible();
+    await device.captureScreen(`matches-${name}`);
+  });
+}
+
+test('a full phone', async ({ device, page }) => {
+  await device.onboard();
+  await device.setSwitches({ isDiskFull: true });
+  const recording = generateRecording({ durationSec: 600 });
+  await device.deliverFile(`${recording.id}.json`, JSON.stringify(recording));
+  await pressButton(page, 'Review');
+  await expect(page.getByText('Your phone is full')).toBeVisible();
+  await device.captureScreen('inbox-storage-full');
+});
+
 test('backup states', async ({ device, page }) => {
   await device.signIn({ settings: { defaultVisibility: 'team' } });
   await device.deliverRecordings(generateRecording({ startedAt: '2025-05-10T13:00:00.000Z' }));

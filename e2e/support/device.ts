@@ -90,6 +90,18 @@ export class Device {
     await this.page.evaluate(state => device.gateways.switches.updateState(state), changes);
   }
 
+  /** Makes each later read of matches stay pending or fail, until the page reloads. */
+  async interruptMatchReads(outcome: 'pending' | 'failure'): Promise<void> {
+    await this.page.evaluate(isFailure => {
+      const { database } = device.gateways;
+      const { execute } = database;
+      database.execute = (sql, parameters) => {
+        if (!sql.includes('visible_matches')) return execute(sql, parameters);
+        return isFailure ? Promise.reject(new Error('disk I/O error')) : new Promise(() => {});
+      };
+    }, outcome === 'failure');
+  }
+
   /** Sets the address that social sign-in returns. Null simulates a cancelled dialog. */
   async setSocialEmail(email: string | null): Promise<void> {
     await this.page.evaluate(value => void (device.gateways.identity.email = value), email);
