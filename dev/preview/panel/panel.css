@@ -118,6 +118,7 @@ section {
 }
 ul {
   display: grid;
+  grid-auto-rows: max-content;
   gap: 6px;
   list-style: none;
   max-height: 130px;
