@@ -9,3 +9,16 @@ export function isSessionOpen(session: TeamSession, nowMs: number): boolean {
 export function countFreeSlots({ playerLimit, counts }: TeamSession): number | null {
   return playerLimit === null ? null : Math.max(playerLimit - counts.going, 0);
 }
+
+const MAX_CANCELLED_RUN_LENGTH = 3;
+
+/** Keeps the start of each run of cancelled weeks, so that a cancelled series does not fill a list. */
+export function truncateCancelledRuns(sessions: TeamSession[]): TeamSession[] {
+  const runLengths = new Map<string, number>();
+  return sessions.filter(({ seriesId, cancelled }) => {
+    if (seriesId === null) return true;
+    const runLength = cancelled ? (runLengths.get(seriesId) ?? 0) + 1 : 0;
+    runLengths.set(seriesId, runLength);
+    return runLength <= MAX_CANCELLED_RUN_LENGTH;
+  });
+}

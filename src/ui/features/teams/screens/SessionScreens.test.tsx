@@ -188,6 +188,18 @@ describe('a weekly session', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('a reopened cancellation applies to one session again', async () => {
+    await openSchedule('ana', { occurrenceCount: 2 });
+    await selectSessionOption('Cancel session');
+    await pressButton(/This and later weeks/, 'radio');
+    await pressButton('Keep session');
+
+    await pressButton('Session options');
+    await pressButton('Cancel session');
+
+    expect(await screen.findByRole('radio', { name: /This session only/ })).toBeChecked();
+  });
+
   test('a cancellation can include the later weeks', async () => {
     const { listSessions } = await openSchedule('ana', { occurrenceCount: 2 });
     await selectSessionOption('Cancel session');

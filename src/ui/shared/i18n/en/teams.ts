@@ -197,7 +197,8 @@ export const teams = {
     pastGoingCount: '{{count}} said they were going',
     freeSlots_one: '{{count}} place left',
     freeSlots_other: '{{count}} places left',
-    takenSlots: '{{count}} of {{limit}} places taken',
+    takenSlots_one: '{{goingCount}} of {{count}} place taken',
+    takenSlots_other: '{{goingCount}} of {{count}} places taken',
     full: 'Full',
     fullWithQueue: 'Full · {{count}} waiting',
     waitingPosition: 'You’re {{rank}} on the waiting list',
@@ -254,6 +255,8 @@ export const teams = {
     scheduled_other: '{{count}} sessions scheduled',
     save: 'Save changes',
     saved: 'Session updated',
+    followingHint:
+      'Every later week gets these details, including any week that you changed on its own.',
   },
   scoreboard: {
     title: 'Scoreboard',
@@ -269,8 +272,8 @@ export const teams = {
     podium: 'Top players: {{players}}',
     podiumEntry: '{{rank}} {{name}}, energy {{score}}',
     columns: { player: 'Player', km: 'km', kmh: 'km/h', sprints: 'Sprints', energy: 'Energy' },
-    figures_one: '{{distance}} km · {{speed}} km/h · {{count}} sprint',
-    figures_other: '{{distance}} km · {{speed}} km/h · {{count}} sprints',
+    figures_one: '{{distance}}\u00a0km · {{speed}}\u00a0km/h · {{count}}\u00a0sprint',
+    figures_other: '{{distance}}\u00a0km · {{speed}}\u00a0km/h · {{count}}\u00a0sprints',
     indoor: 'Indoor estimate',
     footnote: 'Ranked by energy score. Routes are never shared.',
     openMatch: 'Open my match',
@@ -288,7 +291,7 @@ export const teams = {
   notice: {
     announcementPosted: '{{subject}}',
     sessionScheduled: 'New session: {{subject}}, {{when}}. Are you in?',
-    sessionRescheduled: '{{subject}} has changed. It’s on {{when}}.',
+    sessionRescheduled: '{{subject}} has a new time or place. Kick-off is {{when}}.',
     sessionCancelled: '{{subject}} on {{when}} is cancelled.',
     waitingListPromoted: 'You’re in! A place freed up for {{subject}} on {{when}}.',
     waitingListDemoted: '{{subject}} on {{when}} has fewer places. You’re on the waiting list.',

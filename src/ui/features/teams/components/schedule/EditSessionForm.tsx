@@ -64,7 +64,10 @@ export function EditSessionForm({
       }
     >
       {session.seriesId !== null && (
-        <Field label={t('session.scope')}>
+        <Field
+          label={t('session.scope')}
+          hint={scope === 'following' ? t('sessionForm.followingHint') : undefined}
+        >
           <RowGroup>
             <ScopeField value={scope} onChange={setScope} />
           </RowGroup>

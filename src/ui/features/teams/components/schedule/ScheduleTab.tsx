@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SessionPage, SessionPeriod, Team } from '@data/api/generated';
 import { useSessions, type PagedResource } from '@data/teams/queries';
+import { truncateCancelledRuns } from '@data/teams/sessionState';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
@@ -27,7 +28,7 @@ function SessionList({ sessions, isOffline, emptyState }: SessionListProps): Rea
   const nowMs = useNow();
   if (sessions.status !== 'ready')
     return <ResourceFallback resource={sessions} skeletonHeights={[186, 186]} />;
-  const items = sessions.data.flatMap(page => page.items);
+  const items = truncateCancelledRuns(sessions.data.flatMap(page => page.items));
   if (items.length === 0) return emptyState;
   return (
     <>

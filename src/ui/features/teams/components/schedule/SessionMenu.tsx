@@ -45,7 +45,10 @@ export function SessionMenu({
             title: t('session.cancel'),
             icon: 'calendar-remove',
             isDestructive: true,
-            onPress: () => setSheet('cancel'),
+            onPress() {
+              setScope('single');
+              setSheet('cancel');
+            },
           },
         ]}
       />

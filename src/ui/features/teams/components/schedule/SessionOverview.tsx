@@ -58,7 +58,7 @@ export function SessionOverview({
       {playerLimit !== null && (
         <DetailRow
           icon="account-multiple-outline"
-          text={t('session.takenSlots', { count: counts.going, limit: playerLimit })}
+          text={t('session.takenSlots', { goingCount: counts.going, count: playerLimit })}
         />
       )}
     </View>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.lg,
+    rowGap: spacing.sm,
     marginTop: spacing.xs,
     paddingTop: spacing.md,
     borderTopWidth: 1,
