@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,6 +26,7 @@ interface BannerProps {
 export function Banner({ icon, title, body, tone = 'warning', action }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, icon: iconColor } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View
@@ -39,8 +41,11 @@ export function Banner({ icon, title, body, tone = 'warning', action }: BannerPr
             {body}
           </AppText>
         ) : null}
+        {action && isLargeText && (
+          <Button variant="link" {...action} style={styles.stackedAction} />
+        )}
       </View>
-      {action && <Button variant="link" {...action} style={styles.action} />}
+      {action && !isLargeText && <Button variant="link" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -57,4 +62,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
   action: { maxWidth: '36%' },
+  stackedAction: { alignSelf: 'flex-start' },
 });

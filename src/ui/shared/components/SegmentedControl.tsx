@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
@@ -14,11 +15,12 @@ export function SegmentedControl<Value extends string>({
   isDisabled = false,
 }: ChoiceProps<Value> & { isDisabled?: boolean }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, isDisabled && styles.disabled]}
+      style={[styles.track, isLargeText && styles.wrapping, isDisabled && styles.disabled]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -52,6 +54,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', backgroundColor: colors.raised, borderRadius: radii.control },
+  wrapping: { flexWrap: 'wrap' },
   disabled: { opacity: 0.6 },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   half: { flexBasis: 0 },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NextSession, Team } from '@data/api/generated';
 import { AppText, Avatar, Divider, Icon, Pill, TouchableCard } from '@ui/shared/components';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 import { spacing } from '@ui/shared/theme';
 
 import { formatDate, formatNearDay, formatTime, joinParts } from '../format';
@@ -22,15 +23,16 @@ function AnswerPill({ session }: { session: NextSession }): ReactElement {
 function NextSessionRow({ session }: { session: NextSession }): ReactElement {
   const { t } = useTranslation('teams');
   const nowMs = useNow();
+  const isLargeText = useIsLargeText();
   const { startsAt } = session;
   const day = formatNearDay(startsAt, nowMs) ?? formatDate(startsAt, nowMs, 'day');
   return (
     <View style={[styles.row, styles.wrapping]}>
-      <View style={styles.session}>
+      <View style={[styles.session, isLargeText && styles.fullWidth]}>
         <AppText variant="label" color="secondary">
           {t('list.nextSession')}
         </AppText>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {session.title}
         </AppText>
         <AppText variant="caption" color="secondary">
@@ -44,10 +46,11 @@ function NextSessionRow({ session }: { session: NextSession }): ReactElement {
 
 export function TeamCard({ team, onPress }: { team: Team; onPress: () => void }): ReactElement {
   const { t } = useTranslation('teams');
+  const isLargeText = useIsLargeText();
   return (
     <TouchableCard onPress={onPress}>
       <View style={styles.row}>
-        <Avatar name={team.name} size={52} />
+        {!isLargeText && <Avatar name={team.name} size={52} />}
         <View style={styles.titles}>
           <AppText variant="title">{team.name}</AppText>
           <AppText variant="caption" color="secondary">
@@ -76,4 +79,5 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   titles: { flex: 1, gap: 2 },
   session: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
 });

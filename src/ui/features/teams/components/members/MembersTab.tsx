@@ -18,6 +18,7 @@ import {
   type SheetAction,
 } from '@ui/shared/components';
 import { showErrorToast } from '@ui/shared/errorToast';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 
 import { formatDate, joinParts } from '../../format';
 import { useNow } from '../../hooks/useNow';
@@ -118,6 +119,7 @@ export function MembersTab({ team, members, isOffline }: MembersTabProps): React
   const { t } = useTranslation('teams');
   const viewerId = useAppSelector(selectAccountId);
   const nowMs = useNow();
+  const isLargeText = useIsLargeText();
   if (members.status !== 'ready')
     return <ResourceFallback resource={members} skeletonHeights={[366]} />;
 
@@ -127,7 +129,7 @@ export function MembersTab({ team, members, isOffline }: MembersTabProps): React
         {[...members.data].sort(compareMembers).map(member => (
           <ListRow
             key={member.userId}
-            leading={<Avatar name={member.displayName} />}
+            leading={!isLargeText && <Avatar name={member.displayName} />}
             title={
               member.userId === viewerId
                 ? t('members.yourName', { name: member.displayName })

@@ -67,12 +67,11 @@ export function SessionCard({
             <AppText
               variant="heading"
               color={cancelled ? 'secondary' : 'text'}
-              numberOfLines={2}
               style={cancelled && styles.cancelled}
             >
               {title}
             </AppText>
-            <AppText variant="caption" color={cancelled ? 'danger' : 'secondary'} numberOfLines={2}>
+            <AppText variant="caption" color={cancelled ? 'danger' : 'secondary'}>
               {cancelled
                 ? t('session.cancelled')
                 : joinParts(formatNearDay(startsAt, nowMs), formatTime(startsAt), location)}

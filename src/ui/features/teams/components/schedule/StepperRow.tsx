@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '@ui/shared/components';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 import { spacing } from '@ui/shared/theme';
 
 interface StepperRowProps {
@@ -15,8 +16,9 @@ interface StepperRowProps {
 
 export function StepperRow({ label, value, min, max, onChange }: StepperRowProps): ReactElement {
   const { t } = useTranslation('teams');
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isLargeText && styles.indented]}>
       <AppText color="secondary" style={styles.label}>
         {label}
       </AppText>
@@ -44,9 +46,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: 36,
     paddingBottom: spacing.md,
   },
+  indented: { paddingLeft: 36 },
   label: { flex: 1 },
   value: { minWidth: 40 },
 });

@@ -59,7 +59,7 @@ function Row({ row: { rank, match }, isViewer, hasColumns, onPress }: RowProps):
       </AppText>
       {hasColumns && <Avatar name={match.displayName} size={30} />}
       <View style={styles.name}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={hasColumns ? 2 : undefined}>
           {name}
         </AppText>
         {(!hasColumns || !figures) && (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScoreboardPage, ScoreboardPreview } from '@data/api/generated';
 import type { PagedResource } from '@data/teams/queries';
 import { AppText, Divider, EmptyState, Icon, Pill, TouchableCard } from '@ui/shared/components';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 import { spacing } from '@ui/shared/theme';
 
 import { formatRank, formatScoreboardTitle, formatTime, joinParts } from '../../format';
@@ -20,6 +21,10 @@ function ScoreboardCard({ scoreboard }: { scoreboard: ScoreboardPreview }): Reac
   const { t } = useTranslation('teams');
   const navigation = useNavigation();
   const { id, teamId, startedAt, playerCount, leaders, viewerRank } = scoreboard;
+  const isLargeText = useIsLargeText();
+  const rankPill = viewerRank !== null && (
+    <Pill label={t('scoreboard.yourRank', { rank: formatRank(viewerRank) })} />
+  );
   return (
     <TouchableCard onPress={() => navigation.navigate('Scoreboard', { teamId, scoreboardId: id })}>
       <View style={styles.row}>
@@ -32,12 +37,9 @@ function ScoreboardCard({ scoreboard }: { scoreboard: ScoreboardPreview }): Reac
             {joinParts(formatTime(startedAt), t('players', { count: playerCount }))}
           </AppText>
         </View>
-        {viewerRank === null ? (
-          <Icon name="chevron-right" color="secondary" />
-        ) : (
-          <Pill label={t('scoreboard.yourRank', { rank: formatRank(viewerRank) })} />
-        )}
+        {rankPill && !isLargeText ? rankPill : <Icon name="chevron-right" color="secondary" />}
       </View>
+      {rankPill && isLargeText && <View style={styles.row}>{rankPill}</View>}
       {leaders.length > 0 && (
         <>
           <Divider />
