@@ -2,7 +2,8 @@ import { v5 as deriveUuid } from 'uuid';
 
 import type { AppContext } from '../context';
 import { EDITABLE_FIELDS, pickFields } from '../matches/matchRecord';
-import { storeRecording } from '../matches/storeRecording';
+import { notifyMatchesChanged } from '../matches/notifyMatchesChanged';
+import { commitRecording } from '../matches/storeRecording';
 import { saveProfile, updateSettings } from '../preferences/preferences';
 import { findLastAccount } from '../session/accountTable';
 import { yieldToEventLoop } from '../workers/yieldToEventLoop';
@@ -34,7 +35,7 @@ async function restoreMatch(
     // The match was shared with the teams of the other account.
     archivedFields.visibility = 'private';
   }
-  const { status } = await storeRecording(context, {
+  const { status } = await commitRecording(context, {
     recording: { ...match.recording, id },
     source: match.record.source,
     archivedFields,
@@ -53,11 +54,15 @@ export async function restoreMatches(
 ): Promise<RestoreCounts> {
   const counts: RestoreCounts = { restored: 0, duplicate: 0, damaged: 0 };
   const { matches } = archive.manifest;
-  for (const [index, entry] of matches.entries()) {
-    onProgress?.({ doneCount: index, totalCount: matches.length });
-    await yieldToEventLoop();
-    if (signal?.aborted) break;
-    counts[await restoreMatch(context, archive, entry)] += 1;
+  try {
+    for (const [index, entry] of matches.entries()) {
+      onProgress?.({ doneCount: index, totalCount: matches.length });
+      await yieldToEventLoop();
+      if (signal?.aborted) break;
+      counts[await restoreMatch(context, archive, entry)] += 1;
+    }
+  } finally {
+    notifyMatchesChanged(context);
   }
   return counts;
 }

@@ -60,6 +60,16 @@ test('each match gets the sport that was chosen for its file', async () => {
   ]);
 });
 
+test('the backup is started once for a whole batch', async () => {
+  const { phone, batch } = await readFiles([createFile(1), createFile(2), createFile(3)]);
+  const requestRun = jest.spyOn(phone.context.workers.sync, 'requestRun');
+
+  await confirmBatch(batch);
+  await yieldToEventLoop();
+
+  expect(requestRun).toHaveBeenCalledTimes(1);
+});
+
 test('the figures use the gender of the profile', async () => {
   const phone = await TestPhone.start({ profile: { displayName: 'Noor', gender: 'female' } });
 

@@ -4,7 +4,8 @@ import type { Sport } from '@domain/types';
 
 import type { AppContext } from '../context';
 import type { InputFile } from '../gateways/files';
-import { storeRecording } from '../matches/storeRecording';
+import { notifyMatchesChanged } from '../matches/notifyMatchesChanged';
+import { commitRecording } from '../matches/storeRecording';
 import { decodeRecording } from '../recordings/codec';
 import { yieldToEventLoop } from '../workers/yieldToEventLoop';
 import type { DraftItem, ImportItem, ImportItemState } from './importItem';
@@ -110,17 +111,27 @@ export class ImportBatch {
     this.isProcessing = true;
     for (;;) {
       await yieldToEventLoop();
-      const { items } = this.state;
-      const confirmedItem = least(
-        items.filter((item): item is DraftItem => item.status === 'confirmed'),
-        item => FORMAT_ORDER.indexOf(item.draft.format),
-      );
-      const queuedItem = items.find(item => item.status === 'queued');
-      if (confirmedItem) await this.storeItem(confirmedItem);
+      const queuedItem = this.state.items.find(item => item.status === 'queued');
+      if (this.findConfirmedItem()) await this.storeConfirmedItems();
       else if (queuedItem?.status === 'queued') await this.readItem(queuedItem, queuedItem.file);
       else break;
     }
     this.isProcessing = false;
+  }
+
+  private findConfirmedItem(): DraftItem | undefined {
+    return least(
+      this.state.items.filter((item): item is DraftItem => item.status === 'confirmed'),
+      item => FORMAT_ORDER.indexOf(item.draft.format),
+    );
+  }
+
+  private async storeConfirmedItems(): Promise<void> {
+    for (let item = this.findConfirmedItem(); item; item = this.findConfirmedItem()) {
+      await this.storeItem(item);
+      await yieldToEventLoop();
+    }
+    notifyMatchesChanged(this.context);
   }
 
   private async readItem(queuedItem: ImportItem, file: InputFile): Promise<void> {
@@ -139,7 +150,7 @@ export class ImportBatch {
     try {
       const recording = { ...decodeRecording(draft.recordingBytes), sport: draft.sport };
       await yieldToEventLoop();
-      const { status, matchId } = await storeRecording(this.context, {
+      const { status, matchId } = await commitRecording(this.context, {
         recording,
         source: 'import',
       });

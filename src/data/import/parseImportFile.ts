@@ -17,7 +17,7 @@ export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 const PREAMBLE_PATTERN = /^(?:\xEF\xBB\xBF)?\s*/;
 const XML_ROOT_PATTERN = /<(?:[\w.-]+:)?(gpx|TrainingCenterDatabase)[\s/>]/;
 /** Excludes Strava's numeric codes, and other text that Latin-1 decoding would garble. */
-const SPORT_NAME_PATTERN = /^[a-z][\w -]*$/i;
+const SPORT_NAME_PATTERN = /^[a-z][\w -]{0,39}$/i;
 
 export type ImportFormat = 'fit' | 'gpx' | 'tcx' | 'json';
 
