@@ -65,6 +65,9 @@ test('import', async ({ device, page }) => {
   );
   await expect(page.getByText('Reading files')).toBeVisible();
   await device.captureScreen('import-reading');
+  await getButton(page, 'Stop').click();
+  await expect(page.getByText('Stopped before it was read')).toBeVisible();
+  await device.captureScreen('import-stopped');
 });
 
 test('archive', async ({ device, page, openDevice }) => {
@@ -100,6 +103,31 @@ test('archive', async ({ device, page, openDevice }) => {
   await getButton(other.page, /^Restore$/).click();
   await expect(other.page.getByText('3 matches restored')).toBeVisible();
   await other.captureScreen('restore-done');
+
+  const damagedBuffer = Buffer.from(archive.buffer);
+  damagedBuffer[archive.buffer.length >> 1] ^= 1;
+  const third = await openDevice();
+  await third.onboard();
+  await third.deliverRecordings(generateMatch(5));
+  await third.openFile({ ...archive, buffer: damagedBuffer });
+  await getButton(third.page, /^Restore$/).click();
+  await expect(third.page.getByText(/1 is damaged/)).toBeVisible();
+  await third.captureScreen('restore-partial');
+});
+
+test('an archive without matches, and a failed export', async ({ device, page }) => {
+  await device.onboard();
+  await openArchiveScreen(page);
+  await expect(page.getByText('No matches yet').last()).toBeVisible();
+  await device.captureScreen('archive-empty');
+  await device.interruptMatchReads('failure');
+  await getButton(page, 'Export archive').click();
+  await expect(page.getByText('The archive wasn’t made')).toBeVisible();
+  await device.captureScreen('archive-failed');
+  await device.interruptMatchReads('pending');
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Packing your matches')).toBeVisible();
+  await device.captureScreen('archive-writing');
 });
 
 test('an export with recordings that are not downloaded', async ({ device, page, openDevice }) => {

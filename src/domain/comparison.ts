@@ -23,7 +23,7 @@ export const METRICS = [
 
 export type GpsMetric = (typeof GPS_METRICS)[number];
 export type Metric = (typeof METRICS)[number];
-export type MetricSource = Pick<Match, Metric | 'indoor'>;
+export type MetricSource = Record<Metric, number | null> & Pick<Match, 'indoor'>;
 
 export interface MetricComparison {
   value: number | null;

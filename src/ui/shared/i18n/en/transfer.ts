@@ -16,7 +16,7 @@ const archiveErrors = {
   foreign: 'This file isn’t a Mezzala archive. Look for a name like mezzala-2026-10-15.zip.',
   damaged: 'This archive is cut short or damaged. Copy or export it again.',
   newerVersion: 'This archive comes from a newer version. Update Mezzala to restore it.',
-  tooLarge: 'An archive can hold at most 100 MB and 5,000 matches.',
+  tooLarge: 'A ZIP file or archive can hold at most 100 MB and 5,000 matches.',
 } as const satisfies Record<ArchiveErrorCode, string>;
 
 export const transfer = {
@@ -63,9 +63,9 @@ export const transfer = {
     doneTitle_zero: 'Nothing new was imported',
     doneTitle_one: '1 match imported',
     doneTitle_other: '{{count}} matches imported',
-    duplicateCount: '{{count}} already here',
-    failedCount: '{{count}} couldn’t be used',
-    cancelledCount: '{{count}} not read',
+    duplicateCount: '{{count}}\u00A0already here',
+    failedCount: '{{count}}\u00A0couldn’t be used',
+    cancelledCount: '{{count}}\u00A0not read',
     doneBody: 'Tap a match to see its report.',
     leave: {
       title: 'Leave without importing?',
@@ -89,6 +89,11 @@ export const transfer = {
         name: 'Fitbit',
         steps:
           'Open an exercise with GPS in the Fitbit app, then its menu, and export it as a TCX file.',
+      },
+      other: {
+        name: 'Coros, Suunto or Strava',
+        steps:
+          'Open the activity’s menu in the Coros or Suunto app and export it as FIT. On the Strava website, choose Export Original.',
       },
       apple: {
         name: 'Apple Health',

@@ -37,6 +37,14 @@ function ArchiveContents({
   const details = [manifest.profile?.displayName, t('restore.exportedOn', { date })];
   return (
     <>
+      {errorMessage ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('restore.failed')}
+          body={t('restore.failedBody', { cause: errorMessage })}
+        />
+      ) : null}
       <ArchiveCard
         icon="archive-arrow-down-outline"
         title={t('matches', { count: manifest.matches.length })}
@@ -60,14 +68,6 @@ function ArchiveContents({
           onChange={model.setIncludesPreferences}
         />
       </RowGroup>
-      {errorMessage ? (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          title={t('restore.failed')}
-          body={t('restore.failedBody', { cause: errorMessage })}
-        />
-      ) : null}
     </>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
-const VENDORS = ['garmin', 'polar', 'fitbit', 'apple'] as const;
+const VENDORS = ['garmin', 'polar', 'fitbit', 'apple', 'other'] as const;
 
 function VendorHelp({ vendor }: { vendor: (typeof VENDORS)[number] }): ReactElement {
   const { t } = useTranslation('transfer');

@@ -57,7 +57,7 @@ function ItemStatus({ item }: { item: ImportItem }): ReactElement | null {
   }
   if (!item.draft.deviceSport) return null;
   return (
-    <AppText variant="caption" numberOfLines={2}>
+    <AppText variant="caption">
       {t('import.deviceSport', { sport: formatDeviceSport(item.draft.deviceSport) })}
     </AppText>
   );

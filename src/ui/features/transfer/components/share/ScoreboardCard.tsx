@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScoreboardRow } from '@data/api/generated';
-import type { Metric, MetricSource } from '@domain/comparison';
+import type { Metric } from '@domain/comparison';
 import { joinDetails, useMatchText } from '@ui/features/matches';
 import { formatRank } from '@ui/features/teams';
 import { DATE_PATTERNS } from '@ui/shared/format';
@@ -53,8 +53,6 @@ export function ScoreboardCard({ ref, row, playerCount }: ScoreboardCardProps): 
   const matchText = useMatchText();
   const scale = useCardScale();
   const { rank, match } = row;
-  // A summary's GPS metrics are null only indoors, where they are not read.
-  const metricSource = match as MetricSource;
   return (
     <CardFrame
       ref={ref}
@@ -82,7 +80,7 @@ export function ScoreboardCard({ ref, row, playerCount }: ScoreboardCardProps): 
         </CardText>
         {rank !== null && <RankDots rank={rank} playerCount={playerCount} />}
       </View>
-      <CardFigures match={metricSource} metrics={METRICS} />
+      <CardFigures match={match} metrics={METRICS} />
     </CardFrame>
   );
 }
