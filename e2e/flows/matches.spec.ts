@@ -1,18 +1,5 @@
-import type { Locator } from '@playwright/test';
-
 import { expect, generateRecording, test } from '../support';
-import { openNewestMatch, pressButton } from '../support/matches';
-
-/** Drags horizontally between two shares of the width of `area`. */
-async function dragAcross(area: Locator, fromShare: number, toShare: number): Promise<void> {
-  await area.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = (await area.boundingBox())!;
-  const { mouse } = area.page();
-  await mouse.move(x + width * fromShare, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + width * toShare, y + height / 2, { steps: 8 });
-  await mouse.up();
-}
+import { dragAcross, openNewestMatch, pressButton } from '../support/matches';
 
 test.describe('with one match', () => {
   test.beforeEach(async ({ device, page }) => {

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { createFitFile, createGpxFile } from '@test/factories/recordingFiles';
+import { createPlayer, createTeam, shareMatch } from '@test/factories/team';
 
-import { expect, generateRecording, test, type Device } from '../support';
-import { getButton } from '../support/teams';
+import { backend, expect, generateRecording, test, type Device } from '../support';
+import { dragAcross } from '../support/matches';
+import { getButton, getEveningStart, openTeam, signInAs } from '../support/teams';
 import { getMatchRows, openArchiveScreen, pickImportFiles, toTestFile } from '../support/transfer';
 
 const recording = generateRecording({
@@ -73,6 +75,61 @@ test('an imported match backs up and reaches a second phone', async ({ device, o
 
   await getMatchRows(second.page).click();
   await expect(second.page.getByRole('img', { name: /^Heatmap/ })).toBeVisible();
+});
+
+test('an import joins the scoreboard, and its trim and indoor flag reach teammates and the backup', async ({
+  device,
+  page,
+  openDevice,
+}) => {
+  test.slow();
+  const [ana, ben] = [await createPlayer(backend, 'Ana'), await createPlayer(backend, 'Ben')];
+  const team = await createTeam(ana, [ben]);
+  const startedAt = getEveningStart(-1);
+  await shareMatch(ben, { startMs: Date.parse(startedAt), score: 50 });
+  for (const dayCount of [-3, -5]) {
+    await shareMatch(ana, { startMs: Date.parse(getEveningStart(dayCount)), score: 50 });
+  }
+  const teammate = await openDevice();
+  await signInAs(teammate, ben);
+  await openTeam(teammate.page, team.name, 'Scoreboards');
+  await signInAs(device, ana);
+
+  const match = generateRecording({ startedAt });
+  // An average of 100 bpm gives the indoor score 40.
+  const hrSamples = match.hrSamples.map(({ t }) => ({ t, bpm: 100 }));
+  await device.openFile(toTestFile('match.fit', createFitFile({ ...match, hrSamples })));
+  await getButton(page, 'Import as football').click();
+  await getButton(page, /Imported/).click();
+  await getButton(teammate.page, /game.*2 players/).click();
+  const row = getButton(teammate.page, /Ana, energy/);
+
+  /** Waits until Ana's scoreboard row and ranking have the score that her phone shows. */
+  async function expectSharedScore() {
+    const label = await page.getByRole('img', { name: /^Energy score/ }).getAttribute('aria-label');
+    const score = Number(/\d+/.exec(label!)![0]);
+    await expect(row).toHaveAccessibleName(new RegExp(`energy ${score}\\b`));
+    await expect
+      .poll(() => ben.send('GET', '/rankings'))
+      .toMatchObject({ items: [{ value: Number(((50 + 50 + score) / 3).toFixed(1)) }] });
+    return score;
+  }
+  const importedScore = await expectSharedScore();
+
+  await getButton(page, 'Trim').click();
+  await dragAcross(page.getByTestId('trim-chart'), 0.9, 0.25);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Trimmed', { exact: true })).toBeVisible();
+  expect(await expectSharedScore()).not.toBe(importedScore);
+
+  await page.getByRole('switch', { name: 'Played indoors' }).click();
+  await expect(row).toHaveAccessibleName(/indoor/i);
+  expect(await expectSharedScore()).toBe(40);
+
+  const second = await openDevice();
+  await signInAs(second, ana);
+  await getButton(second.page, /Indoor estimate/).click();
+  await expect(second.page.getByText('Trimmed', { exact: true })).toBeVisible();
 });
 
 test('an archive moves everything to a phone without an account', async ({
