@@ -16,8 +16,8 @@ import {
   RowGroup,
   SwitchRow,
 } from '@ui/shared/components';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ReadyMatchDetail } from '../../hooks/useMatchDetailModel';
 import { useMatchText } from '../../hooks/useMatchText';
 import { joinDetails } from '../../metricFormat';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Metric } from '@domain/comparison';
 import type { Match } from '@domain/types';
 import { StatTile, StatTileRow } from '@ui/shared/components';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 import { spacing } from '@ui/shared/theme';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMatchText } from '../../hooks/useMatchText';
 import { readMetric } from '../../metricFormat';
 import { ChangeText } from '../ChangeText';

@@ -5,9 +5,9 @@ import type { PersonalBestMetric } from '@data/matches/lifetimeStats';
 import type { MatchListItem } from '@data/matches/matchQueries';
 import { AppText, Icon, ScoreRing, TouchableCard } from '@ui/shared/components';
 import { formatMatchDate } from '@ui/shared/format';
+import { useIsLargeText } from '@ui/shared/hooks/useIsLargeText';
 import { createThemedStyles, spacing } from '@ui/shared/theme';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMatchText, type MatchText } from '../../hooks/useMatchText';
 import { formatMetric, joinDetails } from '../../metricFormat';
