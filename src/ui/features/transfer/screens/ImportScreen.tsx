@@ -47,7 +47,8 @@ function BatchView({ batch, phase, items, picker }: ImportModel): ReactElement {
           )}
           ListHeaderComponent={<ImportSummary phase={phase} batch={batch} />}
           contentContainerStyle={screenStyles.content}
-          windowSize={5}
+          // A confirmation renders every mounted row again in one task.
+          windowSize={3}
         />
       )}
     </Screen>
