@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { ImportError } from '@data/import/ImportError';
 import { analyzeFile, type AnalyzedMatch } from './analyzeFile';
+import { reportResult } from './support/reportResult';
 
 /** An exact value, or an inclusive range. */
 type Expectation = Partial<Record<keyof AnalyzedMatch, number | boolean | [number, number]>>;
@@ -62,10 +63,7 @@ function checkDirectory(directory: string): void {
   const names = readdirSync(directory, { recursive: true, encoding: 'utf8' });
   for (const name of names.filter(candidate => FILE_NAME_PATTERN.test(candidate)).sort()) {
     const problems = findProblems(join(directory, name));
-    console.log(problems.length === 0 ? `pass  ${name}` : `FAIL  ${name}: ${problems.join('; ')}`);
-    if (problems.length > 0) {
-      process.exitCode = 1;
-    }
+    reportResult(problems.length === 0, [name, ...problems].join('; '));
   }
 }
 

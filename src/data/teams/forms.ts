@@ -31,7 +31,6 @@ const sessionFieldsSchema = z.object({
 });
 
 export type TeamForm = z.infer<typeof teamFormSchema>;
-export type AnnouncementForm = z.infer<typeof announcementFormSchema>;
 export type SessionForm = z.infer<typeof sessionFieldsSchema>;
 
 /** Unfinished input has the types of its form, without the text rules. */
